@@ -1,0 +1,45 @@
+import type { Translations } from '../en';
+
+export const fields: Translations['fields'] = {
+  label: {
+    rackDepthMm: '有効奥行',
+    frontRailMm: '前アングル',
+    rearRailMm: '後アングル',
+    marginMm: '安全マージン',
+    deviceDepthMm: '機器奥行',
+    frontProtrusionMm: '前面突起',
+    rearProtrusionMm: '背面突起',
+    mounting: '固定方法',
+    minSpacingMm: '最小間隔',
+    maxSpacingMm: '最大間隔',
+    kitDepthMm: 'キット奥行',
+    isReversed: '背面側から搭載',
+    cables: 'ケーブル',
+    connectorLengthMm: 'コネクタ長',
+    bendRadiusMm: '曲げ半径',
+    vendor: 'メーカー',
+    model: '型番',
+    notes: 'メモ',
+    name: '名前',
+  },
+  reversedLabel: {
+    frontProtrusionMm: '機器正面の突起',
+    rearProtrusionMm: '機器後部の突起',
+  },
+  section: { rack: 'ラック', device: '機器' },
+  error: {
+    blank: '{{label}}を入力してください',
+    negative: '{{label}}に負の値は使えません',
+    excessPrecision: '{{label}}は小数第1位までで入力してください',
+    ambiguousSeparator:
+      '{{label}}の「.」が小数点か桁区切りか判別できません。1200 または 1.2 のように入力してください',
+    unsupportedUnit: '{{label}}は mm 単位で入力してください',
+    invalidFormat: '{{label}}は 75 や 75.5 のような数値で入力してください',
+    belowMinimum: '{{label}}は {{limit}} mm 以上にしてください',
+    aboveMaximum: '{{label}}は {{limit}} mm 以下にしてください',
+    notBehindFrontRail: '{{label}}は前アングル（{{limit}} mm）より大きくしてください',
+    beyondRackDepth: '{{label}}は有効奥行（{{limit}} mm）以下にしてください',
+    belowMinSpacing: '{{label}}は最小間隔（{{limit}} mm）以上にしてください',
+    tooLong: '{{label}}は {{limit}} 文字以内にしてください',
+  },
+};

@@ -1,0 +1,9 @@
+/** An inclusive range of lengths. */
+export interface LengthRange {
+  minMm: number;
+  maxMm: number;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
