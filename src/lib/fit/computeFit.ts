@@ -1,6 +1,6 @@
 import { toMillimeters, toTenths } from '../length/tenths';
 import { getCableDeviceEnd, type DeviceEnd } from './cableSides';
-import type { CableKind, CheckInput } from './schemas';
+import type { CableKind, CheckInput, RackSide } from './schemas';
 import { getWorseVerdict, type Verdict } from './verdict';
 
 /** The part that extends furthest toward one side of the rack. */

@@ -1,7 +1,7 @@
 import type { LengthRange } from '../length/lengthRange';
 import { toMillimeters, toTenths } from '../length/tenths';
 import { getBodyExtent, getFaceExtent } from './computeFit';
-import type { CheckInput, Rack, RackSide } from './schemas';
+import type { CheckInput, RackSide, RailPositions } from './schemas';
 
 /** The least R − F that a slider or a suggestion produces. Typed values may be closer. */
 export const MIN_RAIL_SPACING_MM = 1;
@@ -39,8 +39,8 @@ export function findLimitingIndexes(intervals: Interval[]): { minIndex: number; 
   };
 }
 
-export function getRailPositionMm(rack: Rack, rail: RackSide): number {
-  return rail === 'front' ? rack.frontRailMm : rack.rearRailMm;
+export function getRailPositionMm(positions: RailPositions, rail: RackSide): number {
+  return rail === 'front' ? positions.frontRailMm : positions.rearRailMm;
 }
 
 function getSpacingInterval({ mounting, deviceDepthMm }: CheckInput): Interval {

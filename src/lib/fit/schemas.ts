@@ -15,6 +15,7 @@ export const LENGTH_LIMITS = {
 export const MAX_CABLE_COUNT = 20;
 export const MARGIN_PRESETS_MM = [0, 5, 10, 20] as const;
 export const CABLE_KINDS = ['power', 'fiber', 'dac', 'aoc', 'lan'] as const;
+export const RACK_SIDES = ['front', 'rear'] as const;
 export const MOUNTING_TYPES = ['bothRails', 'railKit', 'singleRail'] as const;
 
 function createLengthSchema({ minMm, maxMm }: LengthRange): v.GenericSchema<number> {
@@ -88,7 +89,8 @@ export type Mounting = v.InferOutput<typeof mountingSchema>;
 export type MountingType = Mounting['type'];
 export type DeviceGeometry = v.InferOutput<typeof deviceGeometrySchema>;
 export type Rack = v.InferOutput<typeof rackSchema>;
+export type RailPositions = Pick<Rack, 'frontRailMm' | 'rearRailMm'>;
 export type CheckInput = v.InferOutput<typeof checkInputSchema>;
 
 /** A side of the rack, or the rail on that side. */
-export type RackSide = 'front' | 'rear';
+export type RackSide = (typeof RACK_SIDES)[number];

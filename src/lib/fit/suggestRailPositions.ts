@@ -4,14 +4,19 @@ import { computeFit } from './computeFit';
 import {
   findLimitingIndexes,
   getRailConstraints,
+  getRailPositionMm,
   intersectIntervals,
   isEmptyInterval,
   MIN_RAIL_SPACING_MM,
   type RailConstraints,
 } from './railConstraints';
-import type { CheckInput, Rack } from './schemas';
-
-export type RailPositions = Pick<Rack, 'frontRailMm' | 'rearRailMm'>;
+import {
+  RACK_SIDES,
+  type CheckInput,
+  type Rack,
+  type RackSide,
+  type RailPositions,
+} from './schemas';
 
 /** Each index refers to the `inputs` parameter of suggestRailPositions. */
 export type RailSuggestion =
@@ -84,4 +89,8 @@ export function suggestRailPositions(rack: Rack, inputs: CheckInput[]): RailSugg
   const positions = findNearestPositions(rack, common);
   if (positions) return { type: 'moveRails', ...positions };
   return { type: 'needsDepth', rackDepthMm: getRequiredDepthMm(rack, constraints) };
+}
+
+export function getMovedRails(from: RailPositions, to: RailPositions): RackSide[] {
+  return RACK_SIDES.filter(rail => getRailPositionMm(from, rail) !== getRailPositionMm(to, rail));
 }
