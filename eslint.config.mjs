@@ -4,8 +4,19 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { importRestrictions } from './scripts/eslint/importRestrictions.mjs';
+import { runtimeRestrictions } from './scripts/eslint/runtimeRestrictions.mjs';
+
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'build', 'coverage', 'test-results', 'playwright-report']),
+  globalIgnores([
+    'android',
+    'ios',
+    'vendor',
+    'build',
+    'coverage',
+    'test-results',
+    'playwright-report',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {
@@ -33,4 +44,6 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  importRestrictions,
+  runtimeRestrictions,
 );
