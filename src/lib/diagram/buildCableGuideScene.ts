@@ -19,15 +19,13 @@ import {
 } from './shapes';
 import { createText } from './textShapes';
 
-export const CABLE_GUIDE_HEIGHT = 156;
+export const CABLE_GUIDE_HEIGHT = 158;
 
 const LABEL_Y = 20;
 const DIMENSION_Y = 35;
-const CABLE = { centerY: 66, width: 6, bendRadius: 68, bottom: 144 };
-const CONNECTOR = { length: 112, transceiverLength: 28, bootLength: 36, height: 20 };
+const CABLE = { centerY: 66, width: 6, bendRadius: 72, bottom: 146 };
+const CONNECTOR = { length: 126, transceiverLength: 28, bootLength: 36, height: 20 };
 const DEVICE = { maxLength: 130, height: 44 };
-/** Leaves room for the part of the bend radius label that is wider than its dimension. */
-const LABEL_OVERHANG = 8;
 
 function buildLabeledDimension(
   text: string,
@@ -71,7 +69,7 @@ function buildConnectorShapes(left: number, right: number, { palette }: SceneOpt
 /** Builds the close-up of a cable that dimensions its connector length and bend radius. */
 export function buildCableGuideScene(options: SceneOptions): Scene {
   const { width, palette, t } = options;
-  const cableLength = CONNECTOR.length + CABLE.bendRadius + LABEL_OVERHANG;
+  const cableLength = CONNECTOR.length + CABLE.bendRadius;
   const deviceLength = Math.min(DEVICE.maxLength, width - 2 * GUIDE_PADDING - cableLength);
   const deviceLeft = (width - deviceLength - cableLength) / 2;
   const deviceTop = CABLE.centerY - DEVICE.height / 2;

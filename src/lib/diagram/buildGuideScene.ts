@@ -9,6 +9,7 @@ import {
   RAIL_WIDTH,
 } from './diagramLayout';
 import { createDimension } from './dimensionShapes';
+import { buildFaceMarker } from './faceMarker';
 import {
   createExtensionLines,
   createGuideDevice,
@@ -117,11 +118,10 @@ function buildDimensions(layout: GuideLayout, options: SceneOptions): Shape[] {
 
 /** Builds the side view that shows where each of the six dimensions starts and ends. */
 export function buildGuideScene(options: GuideOptions): Scene {
-  const { width, palette, t } = options;
+  const { width, palette } = options;
   const layout = computeGuideLayout(options);
   const { faceSide, rack, rails, device, bezel, handle } = layout;
-  const faceLabel = createLabel(options, t('diagram.deviceFace'), 'strong', palette.onDevice);
-  const faceLabelX = getXFromFace(layout, RAIL_WIDTH + LABEL_GAP);
+  const markerTip = { x: getXFromFace(layout, RAIL_WIDTH + LABEL_GAP), y: DEVICE_CENTER_Y };
 
   return {
     width,
@@ -135,7 +135,7 @@ export function buildGuideScene(options: GuideOptions): Scene {
       createRect(handle, palette.protrusion.side, GUIDE_CORNER_RADIUS),
       createGuideDevice(device, palette),
       ...buildRailShapes([rails.front, rails.rear], palette.nearRail, palette.background),
-      createText(faceLabel, faceLabelX, DEVICE_CENTER_Y, EDGE_ALIGNMENTS[faceSide]),
+      ...buildFaceMarker(markerTip, faceSide, options).shapes,
       ...buildDimensions(layout, options),
     ],
   };

@@ -8,8 +8,7 @@ import { createBounds, createStroke, getRectOutline } from './shapes';
 const VERTICAL_PADDING = { top: 20, bottom: 6 };
 /** Positions as fractions of the rack's depth. */
 const X_FRACTIONS = { frontRail: 0.1, rearRail: 0.77, deviceBack: 0.83 };
-/** Positions as fractions of the rack's height. */
-const Y_FRACTIONS = { deviceTop: 0.38, deviceBottom: 0.67 };
+const DEVICE_HEIGHT = { fractionOfRack: 0.3, max: 44 };
 
 export interface PlaceholderOptions {
   width: number;
@@ -37,13 +36,15 @@ export function buildPlaceholderScene({ width, height, palette }: PlaceholderOpt
     height - VERTICAL_PADDING.bottom,
   );
   const toX = (fraction: number): number => rack.left + (rack.right - rack.left) * fraction;
-  const toY = (fraction: number): number => rack.top + (rack.bottom - rack.top) * fraction;
+  const rackHeight = rack.bottom - rack.top;
+  const deviceHeight = Math.min(rackHeight * DEVICE_HEIGHT.fractionOfRack, DEVICE_HEIGHT.max);
+  const deviceTop = rack.top + (rackHeight - deviceHeight - OBLIQUE_OFFSET.y) / 2;
   const rails = getRailBounds(toX(X_FRACTIONS.frontRail), toX(X_FRACTIONS.rearRail), rack);
   const device = createBounds(
     rails.front.left,
     toX(X_FRACTIONS.deviceBack),
-    toY(Y_FRACTIONS.deviceTop),
-    toY(Y_FRACTIONS.deviceBottom),
+    deviceTop,
+    deviceTop + deviceHeight,
   );
 
   return {

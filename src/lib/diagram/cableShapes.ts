@@ -66,7 +66,11 @@ export function buildCableShapes(
     const color = palette.cable[cable.kind];
 
     outlines.push(
-      createStroke([arc], { color: palette.wall, width: CABLE_WIDTH + 2 * OUTLINE_WIDTH }),
+      // The outline stops halfway along the arc, so that it does not cut into the zone.
+      createStroke([arc.slice(0, Math.ceil(arc.length / 2))], {
+        color: palette.wall,
+        width: CABLE_WIDTH + 2 * OUTLINE_WIDTH,
+      }),
       createRect(inflateBounds(connector, OUTLINE_WIDTH), palette.wall, CONNECTOR.radius),
     );
     shapes.push(

@@ -1,22 +1,21 @@
 import { getSideResult, type CheckResult } from '../fit/computeFit';
 import type { RackSide } from '../fit/schemas';
 import { formatClearance } from '../length/formatLength';
-import { clampValue } from '../length/lengthRange';
 import { createLabel } from './createLabel';
 import { OUTWARD_DIRECTIONS, type DiagramLayout } from './diagramLayout';
 import { LABEL_GAP, separateLabels, type LabelSpan } from './labelPositions';
 import { projectPoint } from './oblique';
-import type { Bounds, SceneOptions, Shape, TextRun } from './scene';
-import { createCircle, createStroke, getCenter } from './shapes';
-import { createPill, createText, getPillWidth } from './textShapes';
+import type { Point, SceneOptions, Shape, TextRun } from './scene';
+import { getCenter } from './shapes';
+import { createPillWithLeader, createText, getPillWidth } from './textShapes';
 
 const CLEARANCE_ROW_Y = 19;
-const LEADER = { width: 1, dotRadius: 2, pillInset: 8, elbowY: 33 };
 
 /** A clearance pill with the name of its side next to it. */
 interface ClearanceLabel extends LabelSpan {
   side: RackSide;
-  zone: Bounds;
+  /** The center of the top of the zone. */
+  target: Point;
   color: string;
   value: TextRun;
   heading: TextRun;
@@ -35,36 +34,22 @@ function measureClearanceLabel(
   const heading = createLabel(options, t(`diagram.side.${side}`), 'heading', palette.mutedLabel);
 
   const zone = layout.zones[side];
-  const pillX = projectPoint(getCenter(zone).x, zone.top, 0.5).x;
+  const target = projectPoint(getCenter(zone).x, zone.top, 0.5);
   const headingWidth = LABEL_GAP + heading.width;
-  const centerX = pillX - (OUTWARD_DIRECTIONS[side] * headingWidth) / 2;
+  const centerX = target.x - (OUTWARD_DIRECTIONS[side] * headingWidth) / 2;
   const width = getPillWidth(value) + headingWidth;
-  return { side, zone, color: palette.zone[state], value, heading, centerX, width };
+  return { side, target, color: palette.zone[state], value, heading, centerX, width };
 }
 
 function buildClearanceLabel(label: ClearanceLabel, centerX: number): Shape[] {
-  const { side, zone, color, value, heading, width } = label;
+  const { side, target, color, value, heading, width } = label;
   const direction = OUTWARD_DIRECTIONS[side];
   const pillWidth = getPillWidth(value);
   const pillX = centerX + (direction * (width - pillWidth)) / 2;
   const headingX = centerX - (direction * (width - heading.width)) / 2;
 
-  const { x: zoneLeft, y: dotY } = projectPoint(zone.left, zone.top, 0.5);
-  const zoneRight = zoneLeft + zone.right - zone.left;
-  const dotX = (zoneLeft + zoneRight) / 2;
-  const maxOffset = pillWidth / 2 - LEADER.pillInset;
-  const startX = clampValue(dotX, pillX - maxOffset, pillX + maxOffset);
-  const endX = clampValue(startX, zoneLeft + LEADER.dotRadius, zoneRight - LEADER.dotRadius);
-  const leader = [
-    { x: startX, y: CLEARANCE_ROW_Y },
-    { x: startX, y: LEADER.elbowY },
-    { x: endX, y: dotY },
-  ];
-
   return [
-    createStroke([leader], { color, width: LEADER.width }),
-    createCircle(endX, dotY, LEADER.dotRadius, color),
-    ...createPill(value, pillX, CLEARANCE_ROW_Y, { fill: color }),
+    ...createPillWithLeader(value, { x: pillX, y: CLEARANCE_ROW_Y }, target, { fill: color }),
     createText(heading, headingX, CLEARANCE_ROW_Y, 'center'),
   ];
 }

@@ -6,6 +6,12 @@ import { describeSpacingViolation, describeUncheckedItems } from '../fit/describ
 import { RACK_SIDES, type CheckInput } from '../fit/schemas';
 import { formatClearance, formatLength } from '../length/formatLength';
 
+/** Returns the spacing violation and the unchecked items, each only if it applies. */
+export function listDiagramNotes(input: CheckInput, result: CheckResult, t: TFunction): string[] {
+  const notes = [describeSpacingViolation(input, result, t), describeUncheckedItems(result, t)];
+  return notes.filter(note => note !== null);
+}
+
 /** States what the diagram shows in one sentence, for a screen reader. */
 export function describeDiagram(input: CheckInput, result: CheckResult, t: TFunction): string {
   const clearances = RACK_SIDES.map(side => {
@@ -16,8 +22,7 @@ export function describeDiagram(input: CheckInput, result: CheckResult, t: TFunc
       verdict: t(`fit.verdict.${state}`),
     });
   });
-  const notes = [describeSpacingViolation(input, result, t), describeUncheckedItems(result, t)];
-  const details = [...clearances, ...notes.filter(note => note !== null)];
+  const details = [...clearances, ...listDiagramNotes(input, result, t)];
 
   return t('diagram.description.summary', {
     rackDepth: formatLength(input.rackDepthMm),

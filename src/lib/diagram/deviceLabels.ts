@@ -1,19 +1,21 @@
 import type { CheckInput } from '../fit/schemas';
 import { formatLength } from '../length/formatLength';
 import { createLabel } from './createLabel';
-import { getXFromFace, type DiagramLayout } from './diagramLayout';
+import { getXFromFace, OUTWARD_DIRECTIONS, type DiagramLayout } from './diagramLayout';
+import { buildFaceMarker } from './faceMarker';
 import { clampLabelCenter, LABEL_GAP, separateLabels, type LabelSpan } from './labelPositions';
 import { BRACKET_LENGTH } from './mountingShapes';
 import { projectPoint } from './oblique';
-import type { SceneOptions, Shape, TextRun } from './scene';
-import { createCircle, createSegment, createStroke, getCenter } from './shapes';
-import { createPill, createText, getPillWidth } from './textShapes';
+import type { Point, SceneOptions, Shape, TextRun } from './scene';
+import { getCenter } from './shapes';
+import { createPillWithLeader, createText, getPillWidth } from './textShapes';
 
-const CALLOUT = { centerY: 58, lineWidth: 1, dotRadius: 1.75 };
+const CALLOUT = { centerY: 58, targetFraction: 0.2 };
 
-/** A label above the device. `centerX` is the point of the top cover that it refers to. */
+/** A label above the device, with a leader line to `target` on the top cover. */
 interface Callout extends LabelSpan {
   label: TextRun;
+  target: Point;
 }
 
 /** Returns the widest span of the device side that no rail, bracket or overrun covers. */
@@ -38,60 +40,67 @@ function findWidestUncoveredSpan(input: CheckInput, layout: DiagramLayout): Labe
   ].reduce((widest, span) => (span.width > widest.width ? span : widest));
 }
 
-function measureCallout(text: string, nearX: number, options: SceneOptions): Callout {
+function measureCallout(
+  text: string,
+  nearX: number,
+  { device, faceSide }: DiagramLayout,
+  options: SceneOptions,
+): Callout {
   const label = createLabel(options, text, 'strong', options.palette.label);
-  return { label, centerX: projectPoint(nearX, 0, 0.5).x, width: getPillWidth(label) };
+  const target = projectPoint(nearX, device.top, CALLOUT.targetFraction);
+  const width = getPillWidth(label);
+  // The pill extends away from the face, so that it does not cover the zone beside the face.
+  const centerX = target.x - OUTWARD_DIRECTIONS[faceSide] * (width / 2 - LABEL_GAP);
+  return { label, target, centerX, width };
 }
 
 function buildCallout(
-  { label, centerX }: Callout,
+  { label, target }: Callout,
   pillX: number,
-  { device }: DiagramLayout,
   { palette }: SceneOptions,
 ): Shape[] {
-  const dotY = projectPoint(0, device.top, 0.5).y;
-  const leader = createSegment(pillX, CALLOUT.centerY, centerX, dotY);
-  const color = palette.dimension;
-  return [
-    createStroke([leader], { color, width: CALLOUT.lineWidth }),
-    createCircle(centerX, dotY, CALLOUT.dotRadius, color),
-    ...createPill(label, pillX, CALLOUT.centerY, { fill: palette.background, border: color }),
-  ];
+  const colors = { fill: palette.background, border: palette.dimension };
+  return createPillWithLeader(label, { x: pillX, y: CALLOUT.centerY }, target, colors);
+}
+
+function buildCallouts([first, second]: Callout[], options: SceneOptions): Shape[] {
+  if (!first) return [];
+  if (!second) return buildCallout(first, clampLabelCenter(first, options.width), options);
+  const [firstX, secondX] = separateLabels(first, second, options.width);
+  return [...buildCallout(first, firstX, options), ...buildCallout(second, secondX, options)];
 }
 
 /**
- * Builds the depth label, on the device if it fits there and otherwise above it, and a callout on
- * the face of a reversed device.
+ * Builds the depth label and, for a reversed device, the label of its face. Each is on the side of
+ * the device if it fits there, and is otherwise a callout.
  */
 export function buildDeviceLabels(
   input: CheckInput,
   layout: DiagramLayout,
   options: SceneOptions,
 ): Shape[] {
-  const { palette, t, width } = options;
+  const { palette, t } = options;
   const center = getCenter(layout.device);
+  const span = findWidestUncoveredSpan(input, layout);
   const depthText = `L ${formatLength(input.deviceDepthMm)}`;
   const depthLabel = createLabel(options, depthText, 'value', palette.onDevice);
-  const span = findWidestUncoveredSpan(input, layout);
+  const freeWidth = span.width - depthLabel.width - LABEL_GAP;
 
   const shapes: Shape[] = [];
-  const callouts: Callout[] = [];
-  if (depthLabel.width + LABEL_GAP <= span.width) {
-    shapes.push(createText(depthLabel, span.centerX, center.y, 'center'));
-  } else {
-    callouts.push(measureCallout(depthText, center.x, options));
-  }
-  if (input.isReversed) {
-    callouts.push(measureCallout(t('diagram.deviceFace'), layout.device.right, options));
-  }
+  const callouts = freeWidth < 0 ? [measureCallout(depthText, center.x, layout, options)] : [];
+  let depthX = span.centerX;
 
-  const [first, second] = callouts;
-  if (first && second) {
-    const [firstX, secondX] = separateLabels(first, second, width);
-    shapes.push(...buildCallout(first, firstX, layout, options));
-    shapes.push(...buildCallout(second, secondX, layout, options));
-  } else if (first) {
-    shapes.push(...buildCallout(first, clampLabelCenter(first, width), layout, options));
+  if (input.isReversed) {
+    const tip = { x: span.centerX + span.width / 2 - LABEL_GAP, y: center.y };
+    const marker = buildFaceMarker(tip, layout.faceSide, options);
+    const markerWidth = marker.width + 2 * LABEL_GAP;
+    if (markerWidth <= freeWidth) {
+      shapes.push(...marker.shapes);
+      depthX -= markerWidth / 2;
+    } else {
+      callouts.push(measureCallout(t('diagram.deviceFace'), layout.device.right, layout, options));
+    }
   }
-  return shapes;
+  if (freeWidth >= 0) shapes.push(createText(depthLabel, depthX, center.y, 'center'));
+  return [...shapes, ...buildCallouts(callouts, options)];
 }

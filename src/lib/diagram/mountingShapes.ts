@@ -113,7 +113,7 @@ export function buildMountingShapes(
   const slideColor = spacingViolation ? palette.zone.NG : palette.mounting;
   const hasGap = spacingViolation?.type === 'aboveKitRange';
   return [
-    ...buildCableArmShapes(layout, kitDepth, palette.mounting),
+    ...buildCableArmShapes(layout, kitDepth, palette.nearRail),
     ...(hasGap ? [buildKitGapShape(input, layout, slideColor)] : []),
     ...buildSlideShapes(layout, slideColor, palette.background),
   ];

@@ -13,7 +13,7 @@ import {
 
 const RAIL_RADIUS = 1;
 const RAIL_HOLE = { size: 2.4, gap: 3.8, inset: 2.7 };
-const FRAME_WIDTH = { far: 1, near: 1.5, door: 2 };
+const FRAME_WIDTH = { far: 1, near: 1.5, door: 1.75 };
 
 export function buildRailShapes(rails: Bounds[], color: string, holeColor: string): Shape[] {
   const { size, gap, inset } = RAIL_HOLE;
@@ -47,17 +47,24 @@ export function buildFarRackShapes(
 
 /** Builds the parts of the rack in front of the device: near frame, door planes and near rails. */
 export function buildNearRackShapes(
-  { rack, rails }: DiagramLayout,
+  { rack, rails, zones }: DiagramLayout,
   palette: DiagramPalette,
 ): Shape[] {
   const { left, top, right, bottom } = rack;
   const roofEdges = [left, right].map(x => getRecedingEdge(x, top));
   const beams = [top, bottom].map(y => createSegment(left, y, right, y));
-  const doors = [left, right].map(x => createSegment(x, top, x, bottom));
+  // The door color has too little contrast with an overrun.
+  const createDoor = (x: number, isOverrun: boolean): Shape =>
+    createStroke([createSegment(x, top, x, bottom)], {
+      color: isOverrun ? palette.label : palette.door,
+      width: FRAME_WIDTH.door,
+      hasRoundCaps: true,
+    });
   return [
     createStroke(roofEdges, { color: palette.frame, width: FRAME_WIDTH.far }),
     createStroke(beams, { color: palette.frame, width: FRAME_WIDTH.near }),
-    createStroke(doors, { color: palette.door, width: FRAME_WIDTH.door, hasRoundCaps: true }),
+    createDoor(left, zones.front.left < left),
+    createDoor(right, zones.rear.right > right),
     ...buildRailShapes([rails.front, rails.rear], palette.nearRail, palette.background),
   ];
 }

@@ -85,8 +85,8 @@ export function createTextRenderer(
       const cacheKey = `${style.color}|${getCacheKey(text, style)}`;
       const entry = paragraphCache.getOrCreate(cacheKey, () => {
         const paragraph = buildParagraph(text, style, style.color);
-        // A fallback font can move the baseline. Empty text has no line.
-        return { paragraph, baseline: paragraph.getLineMetrics()[0]?.baseline ?? 0 };
+        // A fallback font can move the baseline, which Paragraph rounds when it paints.
+        return { paragraph, baseline: Math.round(paragraph.getLineMetrics()[0]?.baseline ?? 0) };
       });
       const baselineY = centerY + style.fontSize * CENTER_HEIGHT_EM;
       entry.paragraph.paint(canvas, left, baselineY - entry.baseline);

@@ -4,7 +4,7 @@ import type { DiagramPalette } from '../theme/diagramPalettes';
 import { getEdgeX, type DiagramLayout } from './diagramLayout';
 import { createBox } from './oblique';
 import type { Bounds, Point, Shape } from './scene';
-import { applyOpacity, createSegment, createStroke } from './shapes';
+import { applyOpacity, createSegment, createStroke, inflateBounds } from './shapes';
 
 const ZONE_OPACITY = { side: 0.44, top: 0.6, end: 0.17 };
 const LIMIT_LINE_WIDTH = 1.25;
@@ -31,7 +31,8 @@ export function buildZoneShapes(
 ): Shape[] {
   const zone = layout.zones[side];
   const color = palette.zone[state];
-  const limitX = zone.left === getEdgeX(layout.rack, side) ? zone.right : zone.left;
+  const lineBounds = inflateBounds(zone, -LIMIT_LINE_WIDTH / 2);
+  const limitX = zone.left === getEdgeX(layout.rack, side) ? lineBounds.right : lineBounds.left;
   const limitLine = createSegment(limitX, zone.top, limitX, zone.bottom);
 
   const shapes = createBox(zone, {

@@ -1,7 +1,7 @@
 export const diagram = {
   side: { front: 'FRONT', rear: 'REAR' },
   door: { front: 'Front door', rear: 'Rear door' },
-  deviceFace: 'Device face',
+  deviceFace: 'Face',
   description: {
     summary:
       'Side view of a rack {{rackDepth}} mm deep with rails at {{frontRail}} mm and {{rearRail}} mm, holding a {{deviceDepth}} mm device {{orientation}}: {{details}}.',
