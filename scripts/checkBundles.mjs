@@ -1,7 +1,7 @@
 // Builds the release bundles into build/, compiles them to Hermes bytecode and checks the result.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { relative, sep } from 'node:path';
+import { dirname, relative, sep } from 'node:path';
 
 const MAX_BYTECODE_BYTES = 4_800_000;
 const FORBIDDEN_MODULE_PATTERNS = [/^(dev|test)\//, /node_modules\/(sql\.js|react-native-web)\//];
@@ -24,13 +24,15 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
     '--dev=false',
     // Gradle and Xcode also skip minification when the target is Hermes.
     '--minify=false',
+    `--assets-dest=${dirname(bundlePath)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
 }
 
 function compileBytecode(bundlePath, bytecodePath) {
-  const flags = ['-emit-binary', '-O', '-w'];
+  // As in both release builds, -output-source-map moves the debug information out of the bytecode.
+  const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
   runCommand(HERMESC_PATHS[process.platform], [...flags, '-out', bytecodePath, bundlePath]);
 }
 

@@ -35,6 +35,12 @@ describe('Xcode project', () => {
     assert.deepEqual(new Set(project.sourcePaths), new Set(swiftPaths));
   });
 
+  test('Release emits a source map, which keeps debug information out of the bytecode', () => {
+    const { buildSettings } = project.configurations.find(({ name }) => name === 'Release');
+
+    assert.equal(buildSettings.SOURCEMAP_FILE, '"$(DERIVED_FILE_DIR)/main.jsbundle.map"');
+  });
+
   for (const fileName of listFontFileNames()) {
     test(`bundles ${fileName} from assets/fonts`, () => {
       assert.ok(project.resourcePaths.includes(`assets/fonts/${fileName}`));
