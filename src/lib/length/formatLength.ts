@@ -12,3 +12,8 @@ export function formatClearance(valueMm: number): string {
   const digits = Math.abs(valueMm).toFixed(1);
   return valueMm < 0 ? MINUS_SIGN + digits : digits;
 }
+
+/** Puts a no-break space before each "mm" in `text`, so that a line never starts with the unit. */
+export function joinLengthUnits(text: string): string {
+  return text.replace(/(\d) mm/g, '$1\u00A0mm');
+}

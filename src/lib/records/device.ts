@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { deviceGeometrySchema, type CheckInput, type Rack } from '../fit/schemas';
+import { normalizeText } from '../search/normalizeText';
 import { metadataSchema } from './metadata';
 import { createTextSchema, TEXT_LIMITS } from './text';
 
@@ -19,6 +20,14 @@ export type Device = v.InferOutput<typeof deviceSchema>;
 
 export function getDeviceName({ vendor, model }: Pick<Device, 'vendor' | 'model'>): string {
   return `${vendor} ${model}`;
+}
+
+/** Equal for names that differ only in case, width, kana or spacing. */
+export function getDeviceNameKey({
+  vendor = '',
+  model = '',
+}: Partial<Pick<Device, 'vendor' | 'model'>>): string {
+  return `${normalizeText(vendor.trim())}\0${normalizeText(model.trim())}`.replace(/\s+/g, ' ');
 }
 
 export function createCheckInput(rack: Rack, device: Device): CheckInput {

@@ -6,6 +6,7 @@ export interface ThemeColors {
   surface: string;
   field: string;
   border: string;
+  panelBorder: string;
   text: string;
   mutedText: string;
   disabledText: string;
@@ -24,6 +25,7 @@ export const lightColors: ThemeColors = {
   surface: '#FFFFFF',
   field: '#F3F5F9',
   border: '#DCE2EC',
+  panelBorder: '#0E1726',
   text: '#0E1726',
   mutedText: '#55637D',
   disabledText: '#8C98AE',
@@ -42,6 +44,7 @@ export const darkColors: ThemeColors = {
   surface: '#121B2C',
   field: '#1B263B',
   border: '#27344D',
+  panelBorder: '#27344D',
   text: '#EDF2FA',
   mutedText: '#9AA9C4',
   disabledText: '#5E6E8C',

@@ -3,6 +3,11 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { chip: 8, field: 10, button: 12, card: 16, panel: 20, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 52;
+export const BANNER_HEIGHT = 52;
+
+/** Limits text in bars that never scroll away, which would otherwise fill a small screen. */
+export const BAR_MAX_FONT_SCALE = 1.25;
 
 /** PostScript names, which are also the file names in assets/fonts. */
 export const fontFamilies = {

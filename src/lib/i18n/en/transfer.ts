@@ -11,7 +11,7 @@ export const transfer = {
     missingColumns_other: 'The columns {{columns}} are missing. Add them, or check their spelling.',
     duplicateColumns: 'These columns hold the same field: {{columns}}. Keep only one of them.',
     unsupportedUnit:
-      '“{{header}}” is not in millimetres. Convert the values to mm and change the heading to match.',
+      'Lengths must be in millimetres, but this file says “{{text}}”. Convert the values and change the unit to mm.',
     misspelledColumn:
       'The column “{{header}}” looks like a misspelling of {{expectedHeader}}. Correct the heading, or delete the column if it means something else.',
     truncatedCsv:

@@ -15,7 +15,7 @@ export const transfer: Translations['transfer'] = {
       '{{columns}} の列がありません。列を追加するか、見出しの表記を確認してください。',
     duplicateColumns: '同じ項目の列が重複しています（{{columns}}）。1 列だけ残してください。',
     unsupportedUnit:
-      '「{{header}}」は mm 単位ではありません。値を mm に換算し、見出しも直してください。',
+      '「{{text}}」は mm 単位ではありません。値を mm に換算し、単位の表記も直してください。',
     misspelledColumn:
       '列「{{header}}」は {{expectedHeader}} の誤記のようです。見出しを直すか、別の項目であれば列を削除してください。',
     truncatedCsv:

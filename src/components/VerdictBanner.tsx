@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Verdict } from '../lib/fit/verdict';
+import { joinLengthUnits } from '../lib/length/formatLength';
+import { panelColors } from '../lib/theme/colors';
+import { BANNER_HEIGHT, BAR_MAX_FONT_SCALE, spacing } from '../lib/theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+import { VERDICT_ICONS } from './VerdictChip';
+
+interface VerdictBannerProps {
+  verdict: Verdict;
+  detail: string;
+}
+
+export const VerdictBanner = memo(function VerdictBanner({
+  verdict,
+  detail,
+}: VerdictBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const verdictLabel = t(`fit.verdict.${verdict}`);
+  useAnnouncement(t('common.verdictLabel', { verdict: verdictLabel }));
+
+  return (
+    <View style={[styles.banner, { backgroundColor: panelColors.verdict[verdict] }]}>
+      <Icon name={VERDICT_ICONS[verdict]} size="xlarge" color={panelColors.onVerdict} />
+      <AppText
+        variant="title"
+        weight="semibold"
+        color={panelColors.onVerdict}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
+        {verdictLabel}
+      </AppText>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={panelColors.onVerdict}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.detail}
+      >
+        {joinLengthUnits(detail)}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: BANNER_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  detail: { flex: 1, textAlign: 'right' },
+});

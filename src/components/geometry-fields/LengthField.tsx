@@ -1,0 +1,110 @@
+import { getIn } from 'final-form';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+
+import { getFieldLabel } from '../../lib/forms/fieldLabels';
+import { useFormSelector } from '../../lib/forms/useFormSelector';
+import { useTheme } from '../../lib/theme/theme';
+import { fontFamilies, spacing, typeScale } from '../../lib/theme/tokens';
+import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
+import { Field, FieldBox } from '../Field';
+import { useFieldErrorMessage } from '../../lib/forms/useFieldErrorMessage';
+
+const DIGIT_WIDTH = 0.6 * typeScale.value.fontSize;
+const FIELDS_PER_ROW = 3;
+/** The part of a third of the window that margins, padding, the symbol and the unit take. */
+const NON_TEXT_WIDTH = 74;
+
+export interface LengthFieldHandle {
+  focus(): void;
+}
+
+export interface LengthFieldConfig {
+  /** A path into the values of the enclosing form. */
+  name: string;
+  /** The symbol that the diagram uses, such as "D". */
+  symbol?: string;
+  ref?: Ref<LengthFieldHandle>;
+}
+
+interface LengthFieldProps extends LengthFieldConfig {
+  focusedName: string | null;
+  onEdit?(): void;
+  onFocus(): void;
+  onBlur(): void;
+}
+
+export function LengthField({
+  name,
+  symbol,
+  ref,
+  focusedName,
+  onEdit,
+  onFocus,
+  onBlur,
+}: LengthFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const form = useForm<Record<string, unknown>>();
+  const text = useFormSelector(form, values => String(getIn(values, name) ?? ''));
+  const isReversed = useFormSelector(form, values => values.isReversed === true);
+  const errorMessage = useFieldErrorMessage(name, focusedName);
+  const label = getFieldLabel(name, isReversed, t);
+
+  const inputRef = useRef<TextInput>(null);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  // The unit gives way to a long value, because a clipped digit reads as a different length.
+  const windowWidth = useWindowDimensions().width;
+  const hasRoomForUnit = text.length * DIGIT_WIDTH <= windowWidth / FIELDS_PER_ROW - NON_TEXT_WIDTH;
+
+  function changeText(newText: string): void {
+    form.change(name, newText);
+    onEdit?.();
+  }
+
+  return (
+    <Field label={label}>
+      <Pressable accessible={false} tabIndex={-1} onPress={focusInput}>
+        <FieldBox
+          isFocused={focusedName === name}
+          isInvalid={errorMessage !== null}
+          style={styles.box}
+        >
+          {symbol !== undefined && (
+            <AppText aria-hidden variant="label" weight="semibold" color={colors.accent}>
+              {symbol}
+            </AppText>
+          )}
+          <AppTextInput
+            ref={inputRef}
+            aria-label={label}
+            accessibilityHint={errorMessage ?? t('common.millimeters')}
+            inputMode="decimal"
+            selectTextOnFocus
+            value={text}
+            onChangeText={changeText}
+            onFocus={onFocus}
+            onBlur={onBlur}
+            style={styles.input}
+          />
+          {hasRoomForUnit && (
+            <AppText aria-hidden variant="label" isMuted style={styles.unit}>
+              {t('common.mm')}
+            </AppText>
+          )}
+        </FieldBox>
+      </Pressable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: spacing.sm },
+  input: { fontFamily: fontFamilies.semibold, textAlign: 'right' },
+  unit: { marginLeft: spacing.xs / 2, marginTop: spacing.xs },
+});

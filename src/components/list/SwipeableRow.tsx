@@ -1,0 +1,127 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createThemedStyles, useTheme } from '../../lib/theme/theme';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../lib/theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const DELETE_BUTTON_WIDTH = 88;
+const MIN_ROW_HEIGHT = 62;
+
+interface SwipeableRowProps {
+  recordId: string;
+  label: string;
+  hint: string;
+  /** When set, the row is a checkbox. */
+  isChecked?: boolean;
+  onPress(): void;
+  onLongPress?(): void;
+  /** When omitted, the row cannot be swiped. */
+  onDelete?(): void;
+  /** A separate control at the end of the row. */
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+/** A list row that reveals Delete when swiped. A screen reader gets Delete as a row action. */
+export function SwipeableRow({
+  recordId,
+  label,
+  hint,
+  isChecked,
+  onPress,
+  onLongPress,
+  onDelete,
+  accessory,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedRecordId, setSwipedRecordId] = useState<string | null>(null);
+  const isSwiped = swipedRecordId !== null;
+
+  // FlashList recycles a row for another record together with its swiped state.
+  const isSwipeStale = isSwiped && (swipedRecordId !== recordId || onDelete === undefined);
+  useEffect(() => {
+    if (!isSwipeStale) return;
+    swipeableRef.current?.reset();
+    setSwipedRecordId(null);
+  }, [isSwipeStale]);
+
+  function requestDeletion(): void {
+    swipeableRef.current?.close();
+    onDelete?.();
+  }
+
+  const renderDeleteButton = (): ReactNode => (
+    <View style={styles.deleteSlot}>
+      {isSwiped && (
+        <Touchable label={t('common.delete')} onPress={requestDeletion} style={styles.deleteButton}>
+          <Icon name="trash-can-outline" size="large" color={colors.onAccent} />
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color={colors.onAccent}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {t('common.delete')}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={onDelete !== undefined}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setSwipedRecordId(recordId)}
+      onSwipeableClose={() => setSwipedRecordId(null)}
+      childrenContainerStyle={styles.row}
+    >
+      <Touchable
+        label={label}
+        accessibilityHint={hint}
+        role={isChecked === undefined ? 'button' : 'checkbox'}
+        aria-checked={isChecked}
+        accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={onDelete}
+        onPress={isSwiped ? undefined : onPress}
+        onLongPress={isSwiped ? undefined : onLongPress}
+        style={[styles.content, accessory !== undefined && styles.contentBeforeAccessory]}
+      >
+        {children}
+      </Touchable>
+      {accessory}
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_ROW_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  contentBeforeAccessory: { paddingRight: 0 },
+  deleteSlot: { width: DELETE_BUTTON_WIDTH },
+  deleteButton: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.verdict.NG,
+  },
+}));

@@ -1,0 +1,20 @@
+export const editor = {
+  addTitle: 'Add device',
+  editTitle: 'Edit device',
+  dimensions: 'Dimensions',
+  defaultCables: 'Default cables',
+  duplicate: 'Duplicate',
+  deleteDevice: 'Delete device',
+  useInChecker: 'Use in Checker',
+  saveAndCheck: 'Save and check',
+  blockingField: { enter: 'Enter the {{label}} to save', fix: 'Fix the {{label}} to save' },
+  duplicateName: 'The library already has this vendor and model. You can still save.',
+  duplicateToast: 'You are editing a copy',
+  savedToast: 'Saved {{name}}',
+  discard: {
+    title: 'Discard changes?',
+    body: 'Your changes to this device have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

@@ -1,0 +1,32 @@
+export const importDevices = {
+  open: 'Import a spreadsheet',
+  title: 'Import devices',
+  introduction:
+    'Save your sheet as “CSV UTF-8”, one device a row, in millimetres. You review every row before anything is added.',
+  requiredColumns: 'Required columns',
+  example: 'Example',
+  optionalColumns: 'Optional columns',
+  optionalColumnsBody:
+    'The template adds mounting, rail kit, cables and notes. Write the mounting as “both rails”, “rail kit” or “single rail”, and cables as “power 50+45 | dac 40+30 rear”.',
+  template: 'Get template',
+  chooseFile: 'Choose a file',
+  reviewTitle: 'Review import',
+  nothingWritten: 'Nothing has been imported yet',
+  unchanged_one: '{{count}} row already matches the library',
+  unchanged_other: '{{count}} rows already match the library',
+  ignoredColumns: 'These columns are not imported: {{columns}}',
+  category: { new: 'New', updated: 'Updated', rejected: 'Rejected', rounded: 'Rounded' },
+  explanation: {
+    new: 'These devices will be added.',
+    updated: 'These library devices will take the figures below.',
+    rejected: 'These rows will be skipped. Fix them and import the file again.',
+    rounded: 'These values are rounded to 0.1 mm, on the safe side.',
+  },
+  noRows: 'None in this file.',
+  line: 'Line {{lineNumber}}',
+  dimensions: 'L {{depth}} · Pf {{front}} · Pr {{rear}} mm',
+  confirm_one: 'Import {{count}} device',
+  confirm_other: 'Import {{count}} devices',
+  done_one: 'Imported {{count}} device',
+  done_other: 'Imported {{count}} devices',
+};

@@ -1,0 +1,20 @@
+export const library = {
+  search: 'Search vendor or model',
+  pickerTitle: 'Pick a device',
+  currentRack: 'Current rack, {{margin}} mm margin',
+  okOnly: 'OK only',
+  noCables: 'No cables',
+  empty: {
+    title: 'No devices yet – tap + to add',
+    body: 'Enter a device once, then check it against any rack in one tap.',
+  },
+  noMatchesBody: 'Try part of the vendor or the model.',
+  noOkMatchesBody: 'Turn off “OK only” to include devices that do not fit this rack.',
+  deleteBody: 'Saved checks that use this device stay as they are.',
+  importDescription: 'Add or update devices from a CSV file',
+  templateDescription: 'The header row only, as a template',
+  selectedCount: '{{selectedCount}} selected',
+  selectAll: 'Select all',
+  endSelection: 'End selection',
+  selectionLimit: 'You can check up to {{limit}} devices together',
+};

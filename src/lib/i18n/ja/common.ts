@@ -1,0 +1,57 @@
+import type { Translations } from '../en';
+
+export const common: Translations['common'] = {
+  appName: 'RackGauge',
+  tab: { Checker: 'チェック', Library: 'ライブラリ', Saved: '保存済み', Settings: '設定' },
+  mm: 'mm',
+  millimeters: 'ミリメートル単位',
+  lengthMm: '{{length}} mm',
+  noValue: '–',
+  verdictLabel: '判定：{{verdict}}',
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  delete: '削除',
+  dismiss: '通知を閉じる',
+  done: '完了',
+  next: '次へ',
+  previous: '前へ',
+  retry: '再試行',
+  save: '保存',
+  undo: '元に戻す',
+  moreActions: 'その他の操作',
+  exportCsv: 'CSV で書き出す',
+  clearSearch: '検索をクリア',
+  loading: '読み込み中…',
+  preparingFile: 'ファイルを作成中',
+  noMatches: '該当なし',
+  similarNames: '似ている名前',
+  deleteTitle: '「{{name}}」を削除しますか？',
+  deviceCount_one: '機器 {{count}} 台',
+  deviceCount_other: '機器 {{count}} 台',
+  checkCount_one: '保存済み {{count}} 件',
+  checkCount_other: '保存済み {{count}} 件',
+  saveFailed: '保存できませんでした。もう一度お試しください',
+  shareFailed: 'ファイルを共有できませんでした。もう一度お試しください',
+  readFailed: 'ファイルを読み込めませんでした。もう一度お試しください',
+  drawFailed: '図を表示できません',
+  unreadableRecords_one:
+    '読み込めないデータが {{count}} 件あります。削除はせず、非表示にしています。',
+  unreadableRecords_other:
+    '読み込めないデータが {{count}} 件あります。削除はせず、非表示にしています。',
+  listFailed: { title: '一覧を読み込めませんでした', body: 'データは変更も削除もされていません。' },
+  appError: {
+    storage: {
+      title: 'データを開けませんでした',
+      body: 'データは削除されていません。端末の空き容量を確認して、もう一度お試しください。',
+    },
+    newerSchema: {
+      title: 'RackGauge を更新してください',
+      body: 'このデータは新しいバージョンで保存されています。データは変更していません。',
+    },
+    render: {
+      title: '問題が発生しました',
+      body: 'ライブラリ、保存済みのチェック、入力中の値は失われていません。',
+    },
+  },
+};
