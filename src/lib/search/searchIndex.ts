@@ -58,7 +58,17 @@ export function findFuzzyMatches<T>(index: SearchIndex<T>, query: string): T[] {
   const { tokens, isLiteral } = parseQuery(query);
   if (isLiteral) return [];
   index.fuse ??= new Fuse(index.entries, FUSE_OPTIONS);
-  return index.fuse
+
+  // fuse.js scans every entry once per token, so the longest token first narrows the entries.
+  let { fuse } = index;
+  if (tokens.length > 1) {
+    const longestToken = tokens.reduce((longest, token) =>
+      token.length > longest.length ? token : longest,
+    );
+    const candidates = fuse.search(longestToken).map(result => result.item);
+    fuse = new Fuse(candidates, FUSE_OPTIONS);
+  }
+  return fuse
     .search(tokens.join(' '), { limit: MAX_FUZZY_MATCH_COUNT })
     .map(result => result.item.record);
 }
