@@ -47,3 +47,7 @@ export const COLUMN_HEADERS: Record<DeviceColumn, string> = {
   notes: 'notes',
   id: 'id',
 };
+
+export function isLengthColumn(column: DeviceColumn | undefined): boolean {
+  return column !== undefined && column.endsWith('Mm');
+}

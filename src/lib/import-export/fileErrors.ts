@@ -8,7 +8,7 @@ export type FileErrorReason =
   // Device CSV
   | { code: 'notUtf8' | 'noHeader' | 'noDataRows' }
   | { code: 'missingColumns' | 'duplicateColumns'; columns: string[] }
-  | { code: 'unsupportedUnit'; header: string }
+  | { code: 'unsupportedUnit'; text: string }
   | { code: 'misspelledColumn'; header: string; expectedHeader: string }
   | { code: 'truncatedCsv' | 'unbalancedQuote' | 'secondHeader'; lineNumber: number }
   // Backup

@@ -9,13 +9,14 @@ import {
   describeUncheckedItems,
   describeVerdictReason,
 } from '../fit/describeFit';
-import { RACK_SIDES, type CheckInput } from '../fit/schemas';
+import { RACK_SIDES, type CableKind, type CableSpec, type RackSide } from '../fit/schemas';
+import type { Verdict } from '../fit/verdict';
 import type { SavedCheck } from '../records/savedCheck';
 import { CABLE_SEPARATOR, formatCableLengths } from './cablesCell';
 import { formatCsv, type CsvValue } from './csv';
 import { RAIL_KIT_COLUMNS } from './deviceColumns';
 
-/** Spreadsheets in every region read this pattern as a date. */
+/** Year first, so that no spreadsheet locale swaps the day and the month. */
 const DATE_PATTERN = 'yyyy-MM-dd HH:mm';
 
 const INPUT_LENGTH_FIELDS = [
@@ -30,32 +31,34 @@ const INPUT_LENGTH_FIELDS = [
 
 type SurveyColumn = [header: string, getValue: (check: SavedCheck) => CsvValue];
 
-function describeCables({ cables, isReversed }: CheckInput, t: TFunction): string {
-  return cables
-    .map(cable => {
-      const side = t(`fit.side.${getCableRackSide(cable, isReversed)}`);
-      return `${t(`fit.cableKind.${cable.kind}`)} ${formatCableLengths(cable)} ${side}`;
-    })
-    .join(CABLE_SEPARATOR);
+/** A call of t costs several times more than formatting a cell, so repeated labels are cached. */
+function memoizeLabels<Key>(translateLabel: (key: Key) => string): (key: Key) => string {
+  const labels = new Map<Key, string>();
+  return key => {
+    const label = labels.get(key) ?? translateLabel(key);
+    labels.set(key, label);
+    return label;
+  };
 }
 
-function listSurveyColumns(t: TFunction): SurveyColumn[] {
-  const appendUnit = (label: string): string => t('transfer.survey.lengthHeader', { label });
+function appendUnit(label: string, t: TFunction): string {
+  return t('transfer.survey.lengthHeader', { label });
+}
+
+function listResultColumns(t: TFunction): SurveyColumn[] {
+  const getVerdictLabel = memoizeLabels((verdict: Verdict) => t(`fit.verdict.${verdict}`));
 
   return [
-    [t('fields.label.name'), check => check.name],
-    [t('transfer.survey.date'), check => lightFormat(new Date(check.createdAt), DATE_PATTERN)],
-    [t('fields.section.device'), ({ input }) => input.deviceName],
-    [t('transfer.survey.verdict'), ({ result }) => t(`fit.verdict.${result.overall}`)],
+    [t('transfer.survey.verdict'), ({ result }) => getVerdictLabel(result.overall)],
     [t('transfer.survey.reason'), ({ input, result }) => describeVerdictReason(input, result, t)],
     ...RACK_SIDES.flatMap((side): SurveyColumn[] => [
       [
-        appendUnit(t(`fit.clearance.${side}`)),
+        appendUnit(t(`fit.clearance.${side}`), t),
         ({ result }) => getSideResult(result, side).clearanceMm,
       ],
       [
         t(`transfer.survey.sideVerdict.${side}`),
-        ({ result }) => t(`fit.verdict.${getSideResult(result, side).state}`),
+        ({ result }) => getVerdictLabel(getSideResult(result, side).state),
       ],
     ]),
     [
@@ -63,8 +66,24 @@ function listSurveyColumns(t: TFunction): SurveyColumn[] {
       ({ input, result }) => describeSpacingViolation(input, result, t),
     ],
     [t('transfer.survey.unchecked'), ({ result }) => describeUncheckedItems(result, t)],
+  ];
+}
+
+function listInputColumns(t: TFunction): SurveyColumn[] {
+  const getKindLabel = memoizeLabels((kind: CableKind) => t(`fit.cableKind.${kind}`));
+  const getSideLabel = memoizeLabels((side: RackSide) => t(`fit.side.${side}`));
+  const getBooleanLabel = memoizeLabels((value: boolean) =>
+    t(value ? 'transfer.survey.yes' : 'transfer.survey.no'),
+  );
+
+  function describeCable(cable: CableSpec, isReversed: boolean): string {
+    const side = getCableRackSide(cable, isReversed);
+    return `${getKindLabel(cable.kind)} ${formatCableLengths(cable)} ${getSideLabel(side)}`;
+  }
+
+  return [
     ...INPUT_LENGTH_FIELDS.map((field): SurveyColumn => [
-      appendUnit(t(`fields.label.${field}`)),
+      appendUnit(t(`fields.label.${field}`), t),
       ({ input }) => input[field],
     ]),
     [
@@ -72,20 +91,27 @@ function listSurveyColumns(t: TFunction): SurveyColumn[] {
       ({ input }) => describeMountingType(input.mounting.type, input.isReversed, t),
     ],
     ...RAIL_KIT_COLUMNS.map((field): SurveyColumn => [
-      appendUnit(t(`fields.label.${field}`)),
+      appendUnit(t(`fields.label.${field}`), t),
       ({ input }) => (input.mounting.type === 'railKit' ? input.mounting[field] : undefined),
     ]),
+    [t('fields.label.isReversed'), ({ input }) => getBooleanLabel(input.isReversed)],
     [
-      t('fields.label.isReversed'),
-      ({ input }) => t(input.isReversed ? 'transfer.survey.yes' : 'transfer.survey.no'),
+      t('fields.label.cables'),
+      ({ input }) =>
+        input.cables.map(cable => describeCable(cable, input.isReversed)).join(CABLE_SEPARATOR),
     ],
-    [t('fields.label.cables'), ({ input }) => describeCables(input, t)],
   ];
 }
 
 /** Formats a survey summary in the language of `t`, one row per check. The app cannot import it. */
 export function formatCheckCsv(checks: SavedCheck[], t: TFunction): string {
-  const columns = listSurveyColumns(t);
+  const columns: SurveyColumn[] = [
+    [t('fields.label.name'), check => check.name],
+    [t('transfer.survey.date'), check => lightFormat(new Date(check.createdAt), DATE_PATTERN)],
+    [t('fields.section.device'), check => check.input.deviceName],
+    ...listResultColumns(t),
+    ...listInputColumns(t),
+  ];
   return formatCsv([
     columns.map(([header]) => header),
     ...checks.map(check => columns.map(([, getValue]) => getValue(check))),

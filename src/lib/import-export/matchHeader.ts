@@ -1,14 +1,6 @@
-import { COLUMN_HEADERS, DEVICE_COLUMNS, type DeviceColumn } from './deviceColumns';
+import { COLUMN_HEADERS, DEVICE_COLUMNS, isLengthColumn, type DeviceColumn } from './deviceColumns';
 import { createKeywordParser, listTranslations, normalizeKeyword } from './keywords';
-
-// These patterns apply to the output of normalizeKeyword.
-const OTHER_UNITS =
-  'cm|centimet(?:er|re)s?|met(?:er|re)s?|inch(?:es)?|feet|センチ(?:メトル)?|メトル|インチ';
-const MILLIMETER_SUFFIX_PATTERN = /(?:in)?(?:mm|millimet(?:er|re)s?|ミリ(?:メトル)?)$/;
-const OTHER_UNIT_SUFFIX_PATTERN = new RegExp(`(?:in)?(?:${OTHER_UNITS}|m|in|ft|")$`);
-const UNIT_STATEMENT_PATTERN = new RegExp(
-  `(?:units?|dimensions|lengths|単位ハ?)(?:are)?(?:in)?(?:${OTHER_UNITS}|(?:m|in|ft)$)`,
-);
+import { removeMillimeterSuffix, removeOtherUnitSuffix } from './units';
 
 /** Shorter keywords are one edit away from too many unrelated words. */
 const MIN_MISSPELLED_KEYWORD_LENGTH = 5;
@@ -43,19 +35,14 @@ const parseColumnName = createKeywordParser(DEVICE_COLUMNS, listColumnNames);
 
 /** Returns the column that `header` names, with no unit or in millimeters. */
 export function findColumn(header: string): DeviceColumn | undefined {
-  return parseColumnName(normalizeKeyword(header).replace(MILLIMETER_SUFFIX_PATTERN, ''));
+  return parseColumnName(removeMillimeterSuffix(normalizeKeyword(header)));
 }
 
 /** Returns the column that `header` names in another unit, such as "Depth (in)". */
 export function findColumnInOtherUnit(header: string): DeviceColumn | undefined {
   if (findColumn(header)) return undefined;
-  return parseColumnName(normalizeKeyword(header).replace(OTHER_UNIT_SUFFIX_PATTERN, ''));
-}
-
-/** Whether `text` is a unit other than millimeters ("cm") or declares one ("Units: inches"). */
-export function declaresOtherUnit(text: string): boolean {
-  const keyword = normalizeKeyword(text);
-  return keyword.search(OTHER_UNIT_SUFFIX_PATTERN) === 0 || UNIT_STATEMENT_PATTERN.test(keyword);
+  const column = parseColumnName(removeOtherUnitSuffix(normalizeKeyword(header)));
+  return isLengthColumn(column) ? column : undefined;
 }
 
 /** Returns `keyword`, and `keyword` without each one of its characters. */
@@ -68,7 +55,7 @@ function listDeletionVariants(keyword: string): string[] {
 
 /** Whether `header` is a name of `column` with one character added, missing, changed or moved. */
 export function isMisspelledHeader(header: string, column: DeviceColumn): boolean {
-  const keyword = normalizeKeyword(header).replace(MILLIMETER_SUFFIX_PATTERN, '');
+  const keyword = removeMillimeterSuffix(normalizeKeyword(header));
   return listColumnNames(column)
     .map(normalizeKeyword)
     .filter(name => name.length >= MIN_MISSPELLED_KEYWORD_LENGTH)

@@ -1,10 +1,16 @@
 import { normalizeLineBreaks, parseCsvRows, type CsvRow } from './csv';
-import { REQUIRED_COLUMNS, type DeviceCells, type DeviceColumn } from './deviceColumns';
+import {
+  isLengthColumn,
+  REQUIRED_COLUMNS,
+  type DeviceCells,
+  type DeviceColumn,
+} from './deviceColumns';
 import { FileError } from './fileErrors';
 import { getFileContent, REPLACEMENT_CHARACTER } from './fileText';
 import type { ImportError } from './importErrors';
-import { declaresOtherUnit, findColumn } from './matchHeader';
+import { findColumn } from './matchHeader';
 import { countRequiredColumns, locateHeader, parseHeader } from './parseHeader';
+import { declaresOtherUnit, isMillimeterUnit, isUnitHeader } from './units';
 
 export interface DeviceRow {
   lineNumber: number;
@@ -31,15 +37,19 @@ function assertCompleteText(text: string, rows: CsvRow[], headerCount: number): 
   }
 }
 
-/** Rejects another unit that is stated in a title row, or in a row of units below the header. */
-function assertMillimeters(titleRows: CsvRow[], firstRow: DeviceRow | undefined): void {
-  const header = [
-    ...titleRows.map(row => row.cells.join(' ').trim()),
-    firstRow?.cells.deviceDepthMm ?? '',
-    firstRow?.cells.frontProtrusionMm ?? '',
-    firstRow?.cells.rearProtrusionMm ?? '',
-  ].find(declaresOtherUnit);
-  if (header !== undefined) throw new FileError({ code: 'unsupportedUnit', header });
+/** Rejects another unit stated in a title row, a row of units below the header or a unit column. */
+function assertMillimeters(titleRows: CsvRow[], headers: string[], dataRows: CsvRow[]): void {
+  const titles = titleRows.map(row => row.cells.join(' ').trim());
+  const unitCells = headers.flatMap((header, index) => {
+    if (isUnitHeader(header)) return dataRows.map(row => row.cells[index] ?? '');
+    return isLengthColumn(findColumn(header)) ? [dataRows[0]?.cells[index] ?? ''] : [];
+  });
+  const text = [...titles, ...unitCells].find(declaresOtherUnit);
+  if (text !== undefined) throw new FileError({ code: 'unsupportedUnit', text });
+}
+
+function isUnitRow({ cells }: CsvRow): boolean {
+  return cells.some(isMillimeterUnit) && !cells.some(cell => /[\d０-９]/.test(cell));
 }
 
 function isHeaderRow(cells: string[]): boolean {
@@ -75,9 +85,11 @@ export function parseDeviceCsv(text: string): DeviceTable {
 
   const titleRows = csvRows.filter(row => row.lineNumber < headerLineNumber);
   const dataRows = csvRows.filter(row => row.lineNumber > headerLineNumber);
+  assertMillimeters(titleRows, headers, dataRows);
+  if (dataRows[0] && isUnitRow(dataRows[0])) dataRows.shift();
+
   const rows: DeviceRow[] = [];
   const errors: ImportError[] = [];
-
   for (const { lineNumber, cells } of dataRows) {
     if (isHeaderRow(cells)) {
       if (cells.join('\0') === headers.join('\0')) continue;
@@ -96,6 +108,5 @@ export function parseDeviceCsv(text: string): DeviceTable {
   }
 
   if (rows.length + errors.length === 0) throw new FileError({ code: 'noDataRows' });
-  assertMillimeters(titleRows, rows[0]);
   return { rows, errors, ignoredColumns: listIgnoredColumns(headers, dataRows) };
 }

@@ -29,7 +29,7 @@ export function parseTextField(field: Field, maxCodePoints: number): string {
 
 /** Returns millimeters, and appends to `roundings` when it rounds. Throws RowError. */
 export function parseLengthField(field: Field, range: LengthRange, roundings: Rounding[]): number {
-  // Each length rounds in the direction that cannot improve a verdict.
+  // Each length rounds toward the tighter fit: a larger device and a narrower kit range.
   const length = parseRoundedLength(field.value, field.name === 'maxSpacingMm' ? 'down' : 'up');
   if ('error' in length) throw createFieldError(field, { code: length.error });
 

@@ -52,7 +52,7 @@ export function locateHeader(text: string): HeaderLocation {
 function assertIgnorableHeader(header: string, presentColumns: (DeviceColumn | undefined)[]): void {
   const otherUnitColumn = findColumnInOtherUnit(header);
   if (otherUnitColumn && !presentColumns.includes(otherUnitColumn)) {
-    throw new FileError({ code: 'unsupportedUnit', header });
+    throw new FileError({ code: 'unsupportedUnit', text: header });
   }
   const intendedColumn = OPTIONAL_FIT_COLUMNS.find(
     column => !presentColumns.includes(column) && isMisspelledHeader(header, column),
