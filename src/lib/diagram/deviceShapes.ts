@@ -26,17 +26,14 @@ function buildProtrusionShapes(bounds: Bounds, palette: DiagramPalette): Shape[]
 }
 
 /** Builds the vents on the top cover, next to the face. */
-function buildVentShape(layout: DiagramLayout, palette: DiagramPalette): Shape {
+function buildVentShapes(layout: DiagramLayout, palette: DiagramPalette): Shape[] {
   const { left, top, right } = layout.device;
   const lines = VENT.distances
     .filter(distance => distance + VENT.endInset <= right - left)
     .map(distance => getXFromFace(layout, distance))
     .map(x => [projectPoint(x, top, VENT.near), projectPoint(x, top, VENT.far)]);
-  return createStroke(lines, {
-    color: palette.deviceDetail,
-    width: VENT.width,
-    hasRoundCaps: true,
-  });
+  const style = { color: palette.deviceDetail, width: VENT.width, hasRoundCaps: true };
+  return lines.length > 0 ? [createStroke(lines, style)] : [];
 }
 
 function buildPortShapes(bezel: Bounds, palette: DiagramPalette): Shape[] {
@@ -61,7 +58,7 @@ export function buildDeviceShapes(
   return [
     ...buildProtrusionShapes(input.isReversed ? handle : bezel, palette),
     ...createBox(layout.device, palette.device),
-    buildVentShape(layout, palette),
+    ...buildVentShapes(layout, palette),
     ...buildProtrusionShapes(input.isReversed ? bezel : handle, palette),
     ...(input.isReversed ? buildPortShapes(bezel, palette) : []),
   ];

@@ -1,16 +1,13 @@
-import type { CheckResult } from '../fit/computeFit';
-import { describeSpacingViolation, describeUncheckedItems } from '../fit/describeFit';
 import type { CheckInput } from '../fit/schemas';
 import { formatLength } from '../length/formatLength';
 import { createLabel } from './createLabel';
 import type { DiagramLayout } from './diagramLayout';
 import { createDimension } from './dimensionShapes';
-import { clampLabelCenter, LABEL_GAP, separateLabels } from './labelPositions';
-import type { SceneOptions, Shape, TextRun } from './scene';
+import { LABEL_GAP, separateLabels } from './labelPositions';
+import type { SceneOptions, Shape } from './scene';
 import { getCenter } from './shapes';
-import { createPill, createText, getPillWidth } from './textShapes';
+import { createText } from './textShapes';
 
-const NOTE_ROWS_Y = { single: 133, upper: 127, lower: 147 };
 const RAIL_ROW_Y = 170;
 const DEPTH_ROW_Y = 186;
 
@@ -54,34 +51,4 @@ export function buildDepthDimension(
     createLabel(options, `D ${formatLength(rackDepthMm)}`, 'strong', palette.label),
     width,
   );
-}
-
-/** Builds the spacing violation and the unchecked items as pills below the device. */
-export function buildNoteLabels(
-  input: CheckInput,
-  result: CheckResult,
-  { rails }: DiagramLayout,
-  options: SceneOptions,
-): Shape[] {
-  const { palette, t } = options;
-  const violationText = describeSpacingViolation(input, result, t);
-  const uncheckedText = describeUncheckedItems(result, t);
-  const centerX = (rails.front.left + rails.rear.right) / 2;
-  const getNoteX = (note: TextRun): number =>
-    clampLabelCenter({ centerX, width: getPillWidth(note) }, options.width);
-
-  const shapes: Shape[] = [];
-  if (violationText) {
-    const verdict = input.mounting.type === 'railKit' ? 'NG' : 'Caution';
-    const note = createLabel(options, violationText, 'strong', palette.onZone[verdict]);
-    const y = uncheckedText ? NOTE_ROWS_Y.upper : NOTE_ROWS_Y.single;
-    shapes.push(...createPill(note, getNoteX(note), y, { fill: palette.zone[verdict] }));
-  }
-  if (uncheckedText) {
-    const note = createLabel(options, uncheckedText, 'plain', palette.mutedLabel);
-    const y = violationText ? NOTE_ROWS_Y.lower : NOTE_ROWS_Y.single;
-    const colors = { fill: palette.background, border: palette.frame };
-    shapes.push(...createPill(note, getNoteX(note), y, colors));
-  }
-  return shapes;
 }

@@ -76,8 +76,9 @@ export function createTextRenderer(
   }
 
   return {
+    // The font's digits are tabular, so the labels of consecutive slider frames share one width.
     measureTextWidth: (text, style) =>
-      widthCache.getOrCreate(getCacheKey(text, style), () =>
+      widthCache.getOrCreate(getCacheKey(text.replace(/\d/g, '0'), style), () =>
         runAndDispose(buildParagraph(text, style), paragraph => paragraph.getMaxIntrinsicWidth()),
       ),
 

@@ -14,7 +14,7 @@ const LEADER = { width: 1, dotRadius: 2, stemLength: 2 };
 
 export type TextAlignment = keyof typeof ALIGNMENT_FRACTIONS;
 
-interface PillColors {
+export interface PillColors {
   fill: string;
   border?: string;
 }

@@ -26,6 +26,18 @@ export function createTextBlock(
   return { width, height: lineHeight * lines.length, shapes: lines };
 }
 
+/** Joins `items` with dots if they fit one line, and otherwise starts a line for each. */
+export function createListBlock(
+  context: ReportContext,
+  items: string[],
+  style: TextStyle,
+  maxWidth = Infinity,
+): Block {
+  const line = items.join(' · ');
+  const text = context.measureTextWidth(line, style) <= maxWidth ? line : items.join('\n');
+  return createTextBlock(context, text, style, maxWidth);
+}
+
 export function createRectBlock(width: number, height: number, color: string, radius = 0): Block {
   return { width, height, shapes: [createRect(createBounds(0, width, 0, height), color, radius)] };
 }

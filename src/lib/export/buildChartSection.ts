@@ -21,6 +21,7 @@ import {
 import { formatLengthRange } from './describeInputs';
 import { buildVerdictIcon } from './icons';
 import {
+  COLUMN_GAP,
   CONTENT_WIDTH,
   ICON_GAP,
   INLINE_ICON_SIZE,
@@ -31,10 +32,12 @@ import { createRowNumber, ROW_NUMBER_WIDTH } from './tables';
 import { truncateText } from './wrapText';
 
 const ROW_HEIGHT = 24;
-const COLUMN_WIDTHS = { icon: 24, name: 176, range: 116 };
+const COLUMN_WIDTHS = { icon: 24, name: 176, range: 130 };
 const PLOT_LEFT = ROW_NUMBER_WIDTH + COLUMN_WIDTHS.icon + COLUMN_WIDTHS.name;
 const PLOT_WIDTH = CONTENT_WIDTH - PLOT_LEFT - COLUMN_WIDTHS.range;
 const CHART_GAP = 12;
+/** A chart with more rows repeats its axis at the top. */
+const MAX_SINGLE_AXIS_ROW_COUNT = 12;
 const BAR_HEIGHT = 10;
 /** Keeps a range of one position visible on both sides of the marker. */
 const MIN_RANGE_WIDTH = 6;
@@ -143,7 +146,7 @@ function buildLegend(chart: RangeChart, context: ReportContext): Block {
   if (chart.commonRange) {
     items.unshift(buildItem(t('comparison.legend.common'), INLINE_ICON_SIZE, COMMON_RANGE_COLOR));
   }
-  return createRow(items, CHART_GAP);
+  return createRow(items, COLUMN_GAP);
 }
 
 /** Builds the chart of the positions of `rail` that are OK for each device and for all of them. */
@@ -160,5 +163,7 @@ export function buildChartSection(
   );
   const header = createJustifiedRow(title, buildLegend(chart, context), CONTENT_WIDTH);
   const plot = addPlotMarks(createColumn(buildRows(comparison, chart, context)), chart);
-  return createColumn([header, createColumn([plot, buildAxis(chart, context)])], CHART_GAP);
+  const axis = buildAxis(chart, context);
+  const blocks = chart.rows.length > MAX_SINGLE_AXIS_ROW_COUNT ? [axis, plot, axis] : [plot, axis];
+  return createColumn([header, createColumn(blocks)], CHART_GAP);
 }

@@ -12,6 +12,7 @@ import {
   createCard,
   createColumn,
   createJustifiedRow,
+  createListBlock,
   createRow,
   createTextBlock,
   type Block,
@@ -79,7 +80,7 @@ function buildClearanceCard(
 function buildNotes(input: CheckInput, result: CheckResult, context: ReportContext): Block[] {
   const notes = listDiagramNotes(input, result, context.t);
   if (notes.length === 0) return [];
-  const text = createTextBlock(context, notes.join(' · '), textStyles.muted);
+  const text = createListBlock(context, notes, textStyles.muted);
   return [createRow([createHeading(context, context.t('report.notes')), text], CARD_PADDING.x)];
 }
 

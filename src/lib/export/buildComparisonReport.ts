@@ -12,6 +12,7 @@ import {
   alignRight,
   createCard,
   createColumn,
+  createListBlock,
   createRow,
   createTextBlock,
   type Block,
@@ -26,7 +27,7 @@ import { createHeading, createRowNumber, createTable, ROW_NUMBER_WIDTH } from '.
 
 const CARD_CONTENT_WIDTH = CONTENT_WIDTH - 2 * CARD_PADDING.x;
 const VERDICT_WIDTH = 92;
-const CLEARANCE_WIDTH = 96;
+const CLEARANCE_WIDTH = 104;
 const DETAILS_WIDTH = CONTENT_WIDTH - ROW_NUMBER_WIDTH - VERDICT_WIDTH;
 const NAME_WIDTH = DETAILS_WIDTH - RACK_SIDES.length * CLEARANCE_WIDTH;
 const ROW_PADDING_Y = 7;
@@ -67,7 +68,7 @@ function buildDeviceRow(entry: ComparisonEntry, index: number, context: ReportCo
   const remarks = [describeVerdictReason(input, result, t), ...listDiagramNotes(input, result, t)];
   const details = createColumn([
     createRow([alignLeft(name, NAME_WIDTH), ...clearances], 0, 'top'),
-    createTextBlock(context, remarks.join(' · '), textStyles.caption, DETAILS_WIDTH),
+    createListBlock(context, remarks, textStyles.caption, DETAILS_WIDTH),
   ]);
   const verdict = alignLeft(buildVerdictLabel(result.overall, context), VERDICT_WIDTH);
   return createRow([createRowNumber(context, index), verdict, details], 0, 'top');

@@ -9,6 +9,7 @@ import {
   createCard,
   createColumn,
   createJustifiedRow,
+  createListBlock,
   createRow,
   createTextBlock,
   type Block,
@@ -27,7 +28,7 @@ import {
 
 const APP_NAME = 'RackGauge';
 const APP_ICON_SIZE = 22;
-const BADGE = { iconSize: 30, iconGap: 12, maxTextWidth: 270 };
+const BADGE = { iconSize: 30, iconGap: 12, maxTextWidth: 340 };
 
 /** The parameters of every report builder. */
 export interface ReportOptions extends ReportContext {
@@ -65,13 +66,10 @@ function buildHeader(content: ReportContent, options: ReportOptions): Block {
   // The name defaults to the device name, which is then not repeated below it.
   const deviceNames = content.deviceName && content.deviceName !== name ? [content.deviceName] : [];
   const details = [...deviceNames, formatDateTime(timestamp, language)];
-  const detailLine = details.join(' · ');
-  const isLongDetailLine = measureTextWidth(detailLine, textStyles.muted) > maxWidth;
-  const subtitle = isLongDetailLine ? details.join('\n') : detailLine;
 
   const heading = createColumn([
     createTextBlock(options, name, titleStyle, maxWidth),
-    createTextBlock(options, subtitle, textStyles.muted, maxWidth),
+    createListBlock(options, details, textStyles.muted, maxWidth),
   ]);
   const alignment = heading.height > badge.height ? 'top' : 'center';
   return createRow([alignLeft(heading, maxWidth), badge], COLUMN_GAP, alignment);

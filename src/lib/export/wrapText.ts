@@ -4,8 +4,9 @@ const ELLIPSIS = '…';
 /** A flag, or a code point with its marks, emoji modifiers and zero-width-joined successors. */
 const GRAPHEME =
   /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*/gu;
-/** Japanese text and emoji, which allow a line break between any two characters. */
+/** Japanese text and emoji, which allow a line break without a space. */
 const FULL_WIDTH = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\u{1F000}-\u{3FFFF}]/u;
+const KATAKANA_WORD = /^[ァ-ヺー]+$/;
 const PROHIBITED_AT_LINE_START =
   /^[ 。、，．：；！？）］｝」』】〕〉》・ー〜～々ぁぃぅぇぉっゃゅょァィゥェォッャュョ…·,.:;!?)\]}]/;
 const PROHIBITED_AT_LINE_END = /[（［｛「『【〔〈《([{]$/;
@@ -24,7 +25,8 @@ const isBreakPermitted: BreakRule = (before, after) => {
 
 const isWordBoundary: BreakRule = (before, after) => {
   const previous = before.at(-1);
-  const isBoundary = previous === ' ' || FULL_WIDTH.test(`${previous}${after[0]}`);
+  const pair = `${previous}${after[0]}`;
+  const isBoundary = previous === ' ' || (FULL_WIDTH.test(pair) && !KATAKANA_WORD.test(pair));
   return isBoundary && isBreakPermitted(before, after);
 };
 
