@@ -6,6 +6,8 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    './test/libraryMocks.js',
   ],
   setupFilesAfterEnv: ['./test/setup.ts'],
   transformIgnorePatterns: [

@@ -57,6 +57,11 @@ textarea:focus-visible,
   touch-action: pan-y;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 @media (min-width: 500px) {
   body {
     width: 390px;

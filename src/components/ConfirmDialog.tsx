@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAsyncTask } from '../lib/state/useAsyncTask';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -12,9 +10,10 @@ interface ConfirmDialogProps {
   title: string;
   body: string;
   confirmLabel: string;
-  cancelLabel?: string;
-  /** A rejection is shown in the dialog, which stays open for a retry. */
-  onConfirm(): Promise<void>;
+  cancelLabel: string;
+  isBusy?: boolean;
+  errorMessage?: string | null;
+  onConfirm(): void;
   onClose(): void;
 }
 
@@ -24,23 +23,18 @@ export function ConfirmDialog({
   body,
   confirmLabel,
   cancelLabel,
+  isBusy = false,
+  errorMessage = null,
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactNode {
-  const { t } = useTranslation();
-  const { runTask, isRunning, errorMessage } = useAsyncTask(() => t('common.saveFailed'));
   return (
     <Dialog title={title} onClose={onClose}>
       <AppText isMuted>{body}</AppText>
       <ErrorText message={errorMessage} />
       <ButtonRow>
-        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-        <Button
-          variant="destructive"
-          label={confirmLabel}
-          isBusy={isRunning}
-          onPress={() => runTask(onConfirm)}
-        />
+        <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+        <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       </ButtonRow>
     </Dialog>
   );

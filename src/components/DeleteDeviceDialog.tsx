@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDeviceName, type Device } from '../lib/records/device';
 import { useRecordActions } from '../lib/state/RecordsProvider';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DeleteDialog } from './DeleteDialog';
 
 interface DeleteDeviceDialogProps {
   device: Device;
@@ -26,11 +26,11 @@ export function DeleteDeviceDialog({
   }
 
   return (
-    <ConfirmDialog
-      title={t('common.deleteTitle', { name: getDeviceName(device) })}
+    <DeleteDialog
+      name={getDeviceName(device)}
       body={t('library.deleteBody')}
-      confirmLabel={t('common.delete')}
-      onConfirm={confirmDeletion}
+
+      onDelete={confirmDeletion}
       onClose={onClose}
     />
   );

@@ -11,6 +11,10 @@ import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 import { VERDICT_ICONS } from './VerdictChip';
 
+/** Starts a second sentence on its own line. */
+const SENTENCE_BREAK_PATTERN = /(\.(?= )|。) ?(?=.)/;
+const MAX_DETAIL_WIDTH = 216;
+
 interface VerdictBannerProps {
   verdict: Verdict;
   detail: string;
@@ -42,7 +46,7 @@ export const VerdictBanner = memo(function VerdictBanner({
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.detail}
       >
-        {joinLengthUnits(detail)}
+        {joinLengthUnits(detail).replace(SENTENCE_BREAK_PATTERN, '$1\n')}
       </AppText>
     </View>
   );
@@ -57,5 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  detail: { flex: 1, textAlign: 'right' },
+  detail: { flexShrink: 1, maxWidth: MAX_DETAIL_WIDTH, marginLeft: 'auto', textAlign: 'right' },
 });

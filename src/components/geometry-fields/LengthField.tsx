@@ -14,9 +14,18 @@ import { Field, FieldBox } from '../Field';
 import { useFieldErrorMessage } from '../../lib/forms/useFieldErrorMessage';
 
 const DIGIT_WIDTH = 0.6 * typeScale.value.fontSize;
+const TYPICAL_DIGIT_COUNT = 4;
 const FIELDS_PER_ROW = 3;
-/** The part of a third of the window that margins, padding, the symbol and the unit take. */
-const NON_TEXT_WIDTH = 74;
+/** The part of a field's share of the window that margins, padding and the unit take. */
+const FIXED_WIDTH = 64;
+const SYMBOL_WIDTH = 12;
+
+/** The unit gives way to the value, because a clipped digit reads as a different length. */
+function hasRoomForUnit(text: string, hasSymbol: boolean, windowWidth: number): boolean {
+  const availableWidth =
+    windowWidth / FIELDS_PER_ROW - FIXED_WIDTH - (hasSymbol ? SYMBOL_WIDTH : 0);
+  return text === '' || Math.max(text.length, TYPICAL_DIGIT_COUNT) * DIGIT_WIDTH <= availableWidth;
+}
 
 export interface LengthFieldHandle {
   focus(): void;
@@ -58,9 +67,7 @@ export function LengthField({
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
-  // The unit gives way to a long value, because a clipped digit reads as a different length.
   const windowWidth = useWindowDimensions().width;
-  const hasRoomForUnit = text.length * DIGIT_WIDTH <= windowWidth / FIELDS_PER_ROW - NON_TEXT_WIDTH;
 
   function changeText(newText: string): void {
     form.change(name, newText);
@@ -85,14 +92,15 @@ export function LengthField({
             aria-label={label}
             accessibilityHint={errorMessage ?? t('common.millimeters')}
             inputMode="decimal"
-            selectTextOnFocus
+            // Android selects again on the next layout, which would discard the digits typed so far.
+            selectTextOnFocus={focusedName !== name && text !== ''}
             value={text}
             onChangeText={changeText}
             onFocus={onFocus}
             onBlur={onBlur}
             style={styles.input}
           />
-          {hasRoomForUnit && (
+          {hasRoomForUnit(text, symbol !== undefined, windowWidth) && (
             <AppText aria-hidden variant="label" isMuted style={styles.unit}>
               {t('common.mm')}
             </AppText>

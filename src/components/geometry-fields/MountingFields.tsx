@@ -1,14 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getRackSide } from '../../lib/fit/cableSides';
 import { describeMountingType } from '../../lib/fit/describeFit';
 import { MOUNTING_TYPES } from '../../lib/fit/schemas';
 import type { GeometryFormValues } from '../../lib/forms/formValues';
 import { useFormSelector } from '../../lib/forms/useFormSelector';
-import { lightColors } from '../../lib/theme/colors';
 import { useTheme } from '../../lib/theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../lib/theme/tokens';
 import { AppText } from '../AppText';
@@ -17,6 +16,7 @@ import { Icon } from '../Icon';
 import { SegmentedControl } from '../SegmentedControl';
 import { Touchable } from '../Touchable';
 import { LengthFieldRow } from './LengthFieldRow';
+import { OrientationSwitch } from './OrientationSwitch';
 
 const RAIL_KIT_FIELDS = [
   { name: 'minSpacingMm' },
@@ -79,22 +79,10 @@ export function MountingFields({ isExpanded, onExpandedChange }: MountingFieldsP
               rail: t(`geometry.rail.${getRackSide('face', isReversed)}`),
             })}
           </AppText>
-          <View style={styles.row}>
-            <View style={styles.switchTexts}>
-              <AppText aria-hidden>{t('fields.label.isReversed')}</AppText>
-              <AppText variant="caption" isMuted>
-                {t('geometry.reversedHint')}
-              </AppText>
-            </View>
-            <Switch
-              aria-label={t('fields.label.isReversed')}
-              value={isReversed}
-              hitSlop={spacing.md}
-              thumbColor={lightColors.surface}
-              trackColor={{ false: colors.disabledText, true: colors.accent }}
-              onValueChange={value => form.change('isReversed', value)}
-            />
-          </View>
+          <OrientationSwitch
+            isReversed={isReversed}
+            onChange={value => form.change('isReversed', value)}
+          />
         </View>
       )}
     </View>
@@ -112,5 +100,4 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, textAlign: 'right' },
   fields: { gap: spacing.sm, paddingBottom: spacing.sm },
-  switchTexts: { flex: 1 },
 });

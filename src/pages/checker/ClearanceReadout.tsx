@@ -11,12 +11,10 @@ import type { RackSide } from '../../lib/fit/schemas';
 import { formatClearance, joinLengthUnits } from '../../lib/length/formatLength';
 import { useCheckerSelector } from '../../lib/state/CheckerProvider';
 import { panelColors } from '../../lib/theme/colors';
-import { spacing, typeScale } from '../../lib/theme/tokens';
-import { useLayoutClass } from '../../lib/theme/useLayoutClass';
+import { spacing } from '../../lib/theme/tokens';
 
 export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
   const { t } = useTranslation();
-  const { isNarrow } = useLayoutClass();
   const check = useCheckerSelector(state => state.check);
   const sideResult = check && getSideResult(check.result, side);
 
@@ -56,11 +54,7 @@ export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
           {t('common.mm')}
         </AppText>
       </View>
-      <AppText
-        variant="label"
-        color={panelColors.mutedText}
-        style={isNarrow ? styles.twoLineLimit : styles.limit}
-      >
+      <AppText variant="label" color={panelColors.mutedText}>
         {joinLengthUnits(limit)}
       </AppText>
     </View>
@@ -79,6 +73,4 @@ const styles = StyleSheet.create({
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   value: { maxWidth: '100%' },
   unit: { flexShrink: 1 },
-  limit: { minHeight: typeScale.label.lineHeight },
-  twoLineLimit: { minHeight: 2 * typeScale.label.lineHeight },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,10 +31,17 @@ function Diagram(): ReactNode {
 
 /** `bannerHeight` is left free at the top for the StickyBanner. */
 export function ResultPanel({ bannerHeight }: { bannerHeight: number }): ReactNode {
+  const hasVerdict = useCheckerSelector(state => state.check !== null);
+  // Empty readouts keep the height that they had with their text.
+  const [readoutsHeight, setReadoutsHeight] = useState(0);
+
   return (
     <Panel style={{ paddingTop: bannerHeight }}>
       <Diagram />
-      <View style={styles.readouts}>
+      <View
+        onLayout={event => setReadoutsHeight(event.nativeEvent.layout.height)}
+        style={[styles.readouts, !hasVerdict && { minHeight: readoutsHeight }]}
+      >
         <ClearanceReadout side="front" />
         <View style={styles.divider} />
         <ClearanceReadout side="rear" />

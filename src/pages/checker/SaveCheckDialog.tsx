@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { NameDialog } from '../../components/NameDialog';
 import { useNameField } from '../../components/useNameField';
-import { createMetadata } from '../../lib/records/metadata';
-import type { SavedCheck } from '../../lib/records/savedCheck';
+import { createMetadata, type RecordMetadata } from '../../lib/records/metadata';
 import type { Check } from '../../lib/state/deriveCheckerState';
 import { useRecordActions, useSavedChecks } from '../../lib/state/RecordsProvider';
 import { useAsyncTask } from '../../lib/state/useAsyncTask';
@@ -31,9 +30,12 @@ export function SaveCheckDialog({
   const nameField = useNameField(sourceCheck?.name ?? '');
   const { runTask, isRunning, errorMessage } = useAsyncTask(() => t('common.saveFailed'));
 
-  function writeCheck(previous?: SavedCheck): void {
+  // Fixed per dialog, so that a repeated save cannot add a second check.
+  const [newCheckMetadata] = useState(() => createMetadata());
+
+  function writeCheck(target: RecordMetadata = newCheckMetadata): void {
     void runTask(async () => {
-      const metadata = createMetadata(previous);
+      const metadata = createMetadata(target);
       await saveCheck({ ...metadata, name: nameField.name, input: check.input });
       onSaved(metadata.id);
     });

@@ -85,7 +85,7 @@ export function DeviceEditorPage({ route }: StackPageProps<'DeviceEditor'>): Rea
           body={t('editor.discard.body')}
           confirmLabel={t('editor.discard.confirm')}
           cancelLabel={t('editor.discard.cancel')}
-          onConfirm={async () => discardGuard.confirmDiscard()}
+          onConfirm={discardGuard.confirmDiscard}
           onClose={discardGuard.cancelDiscard}
         />
       )}

@@ -40,6 +40,8 @@ export function useDeviceEditor(params: DeviceEditorParams): DeviceEditor {
   const { runTask, isRunning, errorMessage } = useAsyncTask(() => t('common.saveFailed'));
 
   const [device, setDevice] = useState(params.device);
+  // Fixed per editor, so that a repeated save cannot add a second device.
+  const [newDeviceMetadata] = useState(() => createMetadata());
   const [initialValues] = useState(() =>
     params.device
       ? createDeviceValues(params.device)
@@ -62,7 +64,7 @@ export function useDeviceEditor(params: DeviceEditorParams): DeviceEditor {
     const { fields } = parseDeviceForm(form.getState().values);
     if (fields === null) return;
     void runTask(async () => {
-      const savedDevice = { ...createMetadata(device), ...fields };
+      const savedDevice = { ...createMetadata(device ?? newDeviceMetadata), ...fields };
       // Writing an unchanged device would advance updatedAt, which decides restore conflicts.
       if (device === undefined || isModified) await saveDevice(savedDevice);
       discardGuard.allowRemoval();

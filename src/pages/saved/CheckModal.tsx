@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 import { useStackNavigation } from '../../lib/navigation/useStackNavigation';
 import type { SavedCheck } from '../../lib/records/savedCheck';
 import { useChecker } from '../../lib/state/CheckerProvider';
@@ -65,11 +65,11 @@ export function CheckModal({ type, check, onChange }: CheckModalProps): ReactNod
       return <RenameDialog check={check} onClose={closeModal} />;
     case 'delete':
       return (
-        <ConfirmDialog
-          title={t('common.deleteTitle', { name: check.name })}
+        <DeleteDialog
+          name={check.name}
           body={t('saved.deleteBody')}
-          confirmLabel={t('common.delete')}
-          onConfirm={confirmDeletion}
+
+          onDelete={confirmDeletion}
           onClose={closeModal}
         />
       );

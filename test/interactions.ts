@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+export function getButton(name: Name) {
+  return screen.getByRole('button', { name });
+}
+
+/** Presses the last match, which is the one in an open dialog if there is any. */
+export function pressButton(name: Name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+export function openTab(name: Name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+}
+
+export function selectOption(name: Name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+export function toggleCheckbox(name: Name) {
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+}
+
+export function getField(label: string) {
+  return screen.getByLabelText(label);
+}
+
+export function fillFields(textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) fireEvent.changeText(getField(label), text);
+}
+
+export function moveSlider(rail: 'Front rail' | 'Rear rail', value: number) {
+  fireEvent(screen.getByLabelText(`${rail} position`), 'valueChange', value);
+}
+
+export function requestRowDeletion(name: Name) {
+  fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+}
+
+/** Returns the accessibility labels of the buttons that match `pattern`, in screen order. */
+export function listButtonLabels(pattern: RegExp): string[] {
+  return screen.queryAllByRole('button', { name: pattern }).map(button => button.props.accessibilityLabel);
+}
+
+/** Returns the verdict in the Checker's banner, or undefined when there is none. */
+export function getVerdict() {
+  return listButtonLabels(/^Verdict: /)[0]?.match(/^Verdict: (\w+)/)?.[1];
+}
