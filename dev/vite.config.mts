@@ -32,7 +32,13 @@ const workletsPlugin: Plugin = {
 export default defineConfig({
   root: resolvePath('.'),
   cacheDir: resolvePath('../node_modules/.vite'),
-  plugins: [rnw(), workletsPlugin],
+  plugins: [
+    rnw({
+      include: /\/src\/.*\.tsx?$|\/dev\/main\.tsx$/,
+      babel: { plugins: ['babel-plugin-react-compiler'] },
+    }),
+    workletsPlugin,
+  ],
   resolve: {
     // Part of the react-native to react-native-web mapping: this module has another path there.
     alias: {

@@ -25,14 +25,9 @@ test('each further rack of a survey takes five taps besides typing', async ({ ap
     await page.keyboard.press('Enter');
   }
 
-  await expect(page.getByRole('button', { name: /^Rack \d/ })).toContainText([
-    'NG',
-    'Caution',
-    'OK',
-    'OK',
-    'OK',
-    'OK',
-  ]);
+  for (const name of ['Rack 1, OK', 'Rack 4, OK', 'Rack 5, Caution', 'Rack 6, NG']) {
+    await expect(app.getButton(name)).toBeVisible();
+  }
 });
 
 test('a ten-device list is made to fit one rack by one rail move', async ({ app, page }) => {

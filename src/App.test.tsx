@@ -3,13 +3,25 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildCheckInput, buildDevice } from '../test/builders';
-import { fillFields, getButton, getField, getVerdict, listButtonLabels, openTab, pressButton } from '../test/interactions';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getVerdict,
+  listRowSummaries,
+  openTab,
+  pressButton,
+} from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 
 /** Replaces the result of every query that reads a record list. */
 function interceptListQueries({ driver }, getResult) {
   const { queryRows } = driver;
-  return jest.spyOn(driver, 'queryRows').mockImplementation(statement => (/devices|saved_checks/.test(statement.sql) ? getResult() : queryRows(statement)));
+  return jest
+    .spyOn(driver, 'queryRows')
+    .mockImplementation(statement =>
+      /devices|saved_checks/.test(statement.sql) ? getResult() : queryRows(statement),
+    );
 }
 
 describe('first launch', () => {
@@ -32,7 +44,9 @@ describe('first launch', () => {
   });
 
   test('is in Japanese on a Japanese phone', async () => {
-    await renderApp({ configureContext: ({ services }) => services.getSystemLocale.mockReturnValue('ja-JP') });
+    await renderApp({
+      configureContext: ({ services }) => services.getSystemLocale.mockReturnValue('ja-JP'),
+    });
 
     expect(screen.getByText('ラックと機器の寸法を入力してください')).toBeVisible();
   });
@@ -46,13 +60,20 @@ describe('startup', () => {
   });
 
   test('shows the verdict before the lists have loaded', async () => {
-    await renderApp({ input: buildCheckInput(), configureContext: context => interceptListQueries(context, () => new Promise(() => {})) });
+    await renderApp({
+      input: buildCheckInput(),
+      configureContext: context => interceptListQueries(context, () => new Promise(() => {})),
+    });
 
     expect(getVerdict()).toBe('OK');
   });
 
   test('recovers the data on Retry after the database failed to open', async () => {
-    await renderApp({ input: buildCheckInput(), configureContext: ({ services }) => services.openDatabase.mockRejectedValueOnce(new Error('locked')) });
+    await renderApp({
+      input: buildCheckInput(),
+      configureContext: ({ services }) =>
+        services.openDatabase.mockRejectedValueOnce(new Error('locked')),
+    });
     expect(screen.getByText('Could not open your data')).toBeVisible();
 
     pressButton('Retry');
@@ -61,10 +82,15 @@ describe('startup', () => {
   });
 
   test('leaves a database with a newer schema unchanged', async () => {
-    const { driver } = await renderApp({ devices: [buildDevice()], configureContext: ({ database }) => database.run('PRAGMA user_version = 99') });
+    const { driver } = await renderApp({
+      devices: [buildDevice()],
+      configureContext: ({ database }) => database.run('PRAGMA user_version = 99'),
+    });
 
     expect(screen.getByText('Update RackGauge to open your data')).toBeVisible();
-    expect(await driver.queryRows({ sql: 'SELECT id, user_version FROM devices, pragma_user_version' })).toEqual([{ id: 'device-1', user_version: 99 }]);
+    expect(
+      await driver.queryRows({ sql: 'SELECT id, user_version FROM devices, pragma_user_version' }),
+    ).toEqual([{ id: 'device-1', user_version: 99 }]);
   });
 
   test('loads a list on Retry after its query failed', async () => {
@@ -90,7 +116,8 @@ describe('an unreadable row', () => {
   beforeEach(async () => {
     ({ driver } = await renderApp({
       devices: [buildDevice({ id: 'invalid', model: 'Broken' }), buildDevice()],
-      configureContext: ({ database }) => database.run("UPDATE devices SET cables_json = '{' WHERE id = 'invalid'"),
+      configureContext: ({ database }) =>
+        database.run("UPDATE devices SET cables_json = '{' WHERE id = 'invalid'"),
     }));
     openTab('Library');
   });
@@ -100,7 +127,7 @@ describe('an unreadable row', () => {
   });
 
   test('does not hide the other rows', () => {
-    expect(listButtonLabels(/^Acme/)).toEqual(['Acme SX-2200 – 760 mm']);
+    expect(listRowSummaries(/^Acme/)).toEqual(['Acme SX-2200 – 760 mm']);
   });
 
   test('stays in the database', async () => {

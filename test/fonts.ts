@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { SkiaApi } from '../src/lib/diagram/skiaApi';
@@ -6,8 +6,9 @@ import { createTextRenderer, loadFontProvider } from '../src/lib/diagram/textRen
 import { createI18n } from '../src/lib/i18n/createI18n';
 import type { Language } from '../src/lib/records/settings';
 
-export function readFontBase64(fileName: string): Promise<string> {
-  return readFile(path.join(__dirname, '../assets/fonts', fileName), 'base64');
+/** Reads synchronously, because fake timers do not wait for file I/O. */
+export async function readFontBase64(fileName: string): Promise<string> {
+  return readFileSync(path.join(__dirname, '../assets/fonts', fileName), 'base64');
 }
 
 /** Loads the bundled fonts and returns, for each language, the text options of a scene builder. */

@@ -28,7 +28,8 @@ export function getField(label: string) {
 }
 
 export function fillFields(textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) fireEvent.changeText(getField(label), text);
+  for (const [label, text] of Object.entries(textByLabel))
+    fireEvent.changeText(getField(label), text);
 }
 
 export function moveSlider(rail: 'Front rail' | 'Rear rail', value: number) {
@@ -39,12 +40,17 @@ export function requestRowDeletion(name: Name) {
   fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 }
 
-/** Returns the accessibility labels of the buttons that match `pattern`, in screen order. */
-export function listButtonLabels(pattern: RegExp): string[] {
-  return screen.queryAllByRole('button', { name: pattern }).map(button => button.props.accessibilityLabel);
+/** Returns "<title>, <verdict>" for each list row that matches `pattern`, in screen order. */
+export function listRowSummaries(pattern: RegExp): string[] {
+  return screen.queryAllByRole('button', { name: pattern }).map(row => {
+    const [title, ...details] = row.props.accessibilityLabel.split(', ');
+    return [title, ...details.filter(detail => /^(OK|Caution|NG)$/.test(detail))].join(', ');
+  });
 }
 
 /** Returns the verdict in the Checker's banner, or undefined when there is none. */
 export function getVerdict() {
-  return listButtonLabels(/^Verdict: /)[0]?.match(/^Verdict: (\w+)/)?.[1];
+  return screen
+    .queryByLabelText(/^Verdict: /)
+    ?.props.accessibilityLabel.match(/^Verdict: (\w+)/)[1];
 }

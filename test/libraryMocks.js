@@ -2,9 +2,14 @@
 
 // Replacements for library code that needs a native runtime. No module of the app is mocked.
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 // React Native's Modal mock never calls onDismiss, which iOS does once `visible` becomes false.
 jest.mock('react-native/Libraries/Modal/Modal', () => {

@@ -27,7 +27,13 @@ async function mountApp({ services }: TestContext) {
   await act(async () => {});
 }
 
-export async function renderApp({ devices = [], checks = [], input, hasFonts = false, configureContext }: RenderOptions = {}) {
+export async function renderApp({
+  devices = [],
+  checks = [],
+  input,
+  hasFonts = false,
+  configureContext,
+}: RenderOptions = {}) {
   const context = await createTestServices();
   await context.repository.importRecords({ devices, checks });
   if (input) await context.repository.setDraft(createCheckerValues(input));

@@ -18,9 +18,10 @@ export class AppPage {
     await this.page.getByRole('tablist').waitFor();
   }
 
+  /** A string matches the start of a label. The last match is the one in an open dialog. */
   getButton(name: Name): Locator {
-    // The last match is the one in an open dialog.
-    return this.page.getByRole('button', { name, exact: true }).last();
+    const pattern = typeof name === 'string' ? new RegExp(`^${name}($|, )`) : name;
+    return this.page.getByRole('button', { name: pattern }).last();
   }
 
   getField(name: string): Locator {

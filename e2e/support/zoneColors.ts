@@ -9,7 +9,8 @@ const MIN_CHANNEL_DIFFERENCE = 30;
 function classifyPixel([red, green, blue]: Buffer): ZoneColor | null {
   if (green - red > MIN_CHANNEL_DIFFERENCE && green > blue) return 'green';
   if (red < green || red - blue < MIN_CHANNEL_DIFFERENCE) return null;
-  return green - blue > MIN_CHANNEL_DIFFERENCE ? 'amber' : 'red';
+  // Amber has a hue above 20 degrees.
+  return green - blue > (red - blue) / 3 ? 'amber' : 'red';
 }
 
 function findDominantColor(image: PNG, startX: number, y: number): ZoneColor | undefined {

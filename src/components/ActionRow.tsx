@@ -30,8 +30,7 @@ export function ActionRow({
   const destructiveColor = isDestructive ? colors.verdict.NG : undefined;
   return (
     <Touchable
-      label={label}
-      accessibilityHint={description}
+      label={description === undefined ? label : `${label}, ${description}`}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

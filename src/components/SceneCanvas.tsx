@@ -1,5 +1,5 @@
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -11,6 +11,9 @@ import { panelColors } from '../lib/theme/colors';
 import { spacing } from '../lib/theme/tokens';
 import { AppText } from './AppText';
 import { ErrorBoundary } from './ErrorBoundary';
+
+/** The UI thread receives a new picture asynchronously and may still draw the previous one. */
+const DISPOSE_DELAY_MS = 2000;
 
 interface SceneCanvasProps {
   scene: Scene;
@@ -26,7 +29,15 @@ function ScenePicture({ scene, scale }: { scene: Scene; scale: number }): ReactN
     [scene, textRenderer, scale],
   );
   const sharedPicture = useSharedValue(picture);
-  useLayoutEffect(() => sharedPicture.set(picture), [sharedPicture, picture]);
+  const shownPicture = useRef(picture);
+
+  useLayoutEffect(() => {
+    const previousPicture = shownPicture.current;
+    if (picture === previousPicture) return;
+    shownPicture.current = picture;
+    sharedPicture.set(picture);
+    setTimeout(() => previousPicture.dispose(), DISPOSE_DELAY_MS);
+  }, [sharedPicture, picture]);
 
   // The element keeps its identity, so a new picture reaches the view without a Canvas render.
   return useMemo(

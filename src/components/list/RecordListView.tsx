@@ -8,11 +8,14 @@ import { spacing } from '../../lib/theme/tokens';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
 import { EmptyState } from '../EmptyState';
+import { SearchQueryContext } from './HighlightedText';
 import { ListCell } from './ListCell';
 import { ListLoadState } from './ListLoadState';
 
 /** Lets the last row scroll clear of a floating button. */
 const LIST_BOTTOM_PADDING = 96;
+/** About three rows. A search keystroke can replace every rendered row, including these. */
+const DRAW_DISTANCE = 180;
 
 interface RecordListViewProps<T> {
   list: RecordListState<T>;
@@ -54,6 +57,7 @@ export function RecordListView<T extends { id: string }>({
       <FlashList
         ref={listRef}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={record => record.id}
         renderItem={({ item, index }) => (
           <ListCell index={index} itemCount={rows.length}>
@@ -70,7 +74,7 @@ export function RecordListView<T extends { id: string }>({
   }
 
   return (
-    <>
+    <SearchQueryContext value={query}>
       {list.unreadableCount > 0 && (
         <View style={styles.callout}>
           <Callout
@@ -80,7 +84,7 @@ export function RecordListView<T extends { id: string }>({
         </View>
       )}
       {renderContent()}
-    </>
+    </SearchQueryContext>
   );
 }
 

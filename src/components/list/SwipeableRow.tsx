@@ -12,33 +12,32 @@ import { Touchable } from '../Touchable';
 const DELETE_BUTTON_WIDTH = 88;
 const MIN_ROW_HEIGHT = 62;
 
-interface SwipeableRowProps {
-  recordId: string;
+interface SwipeableRowProps<T> {
+  record: T;
+  /** All the text of the row, in reading order. */
   label: string;
-  hint: string;
   /** When set, the row is a checkbox. */
   isChecked?: boolean;
-  onPress(): void;
-  onLongPress?(): void;
+  onPress(record: T): void;
+  onLongPress?(record: T): void;
   /** When omitted, the row cannot be swiped. */
-  onDelete?(): void;
+  onDelete?(record: T): void;
   /** A separate control at the end of the row. */
   accessory?: ReactNode;
   children: ReactNode;
 }
 
 /** A list row that reveals Delete when swiped. A screen reader gets Delete as a row action. */
-export function SwipeableRow({
-  recordId,
+export function SwipeableRow<T extends { id: string }>({
+  record,
   label,
-  hint,
   isChecked,
   onPress,
   onLongPress,
   onDelete,
   accessory,
   children,
-}: SwipeableRowProps): ReactNode {
+}: SwipeableRowProps<T>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -47,7 +46,7 @@ export function SwipeableRow({
   const isSwiped = swipedRecordId !== null;
 
   // FlashList recycles a row for another record together with its swiped state.
-  const isSwipeStale = isSwiped && (swipedRecordId !== recordId || onDelete === undefined);
+  const isSwipeStale = isSwiped && (swipedRecordId !== record.id || onDelete === undefined);
   useEffect(() => {
     if (!isSwipeStale) return;
     swipeableRef.current?.reset();
@@ -56,7 +55,7 @@ export function SwipeableRow({
 
   function requestDeletion(): void {
     swipeableRef.current?.close();
-    onDelete?.();
+    onDelete?.(record);
   }
 
   const renderDeleteButton = (): ReactNode => (
@@ -83,19 +82,19 @@ export function SwipeableRow({
       enabled={onDelete !== undefined}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setSwipedRecordId(recordId)}
+      onSwipeableOpenStartDrag={() => setSwipedRecordId(record.id)}
       onSwipeableClose={() => setSwipedRecordId(null)}
       childrenContainerStyle={styles.row}
     >
       <Touchable
         label={label}
-        accessibilityHint={hint}
+
         role={isChecked === undefined ? 'button' : 'checkbox'}
         aria-checked={isChecked}
         accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={onDelete}
-        onPress={isSwiped ? undefined : onPress}
-        onLongPress={isSwiped ? undefined : onLongPress}
+        onAccessibilityAction={requestDeletion}
+        onPress={isSwiped ? undefined : () => onPress(record)}
+        onLongPress={isSwiped || !onLongPress ? undefined : () => onLongPress(record)}
         style={[styles.content, accessory !== undefined && styles.contentBeforeAccessory]}
       >
         {children}

@@ -9,12 +9,21 @@ import { describeComparisonAdvice } from './describeComparison';
 
 const { t } = createI18n('en');
 const RACK = { rackDepthMm: 1000, frontRailMm: 120, rearRailMm: 820, marginMm: 10 };
-const SWITCH = buildDevice({ model: 'Switch', depthMm: 400, frontProtrusionMm: 80, mounting: { type: 'singleRail' } });
+const SWITCH = buildDevice({
+  model: 'Switch',
+  depthMm: 400,
+  frontProtrusionMm: 80,
+  mounting: { type: 'singleRail' },
+});
 const SERVER = buildDevice({ model: 'Server', depthMm: 760 });
 const STORAGE = buildDevice({ model: 'Storage', depthMm: 845 });
 
-const devicesArbitrary = fc.array(deviceGeometryArbitrary.map(buildDevice), { minLength: 2, maxLength: 4 });
-const describeAdvice = devices => describeComparisonAdvice(compareDevices(RACK, devices), 'front', t);
+const devicesArbitrary = fc.array(deviceGeometryArbitrary.map(buildDevice), {
+  minLength: 2,
+  maxLength: 4,
+});
+const describeAdvice = devices =>
+  describeComparisonAdvice(compareDevices(RACK, devices), 'front', t);
 
 test('lists the worst verdict first', () => {
   const { entries } = compareDevices(RACK, [SERVER, STORAGE, buildDevice({ depthMm: 900 })]);
@@ -23,7 +32,9 @@ test('lists the worst verdict first', () => {
 });
 
 test('names the devices that limit the common range', () => {
-  expect(describeAdvice([SWITCH, SERVER, STORAGE])).toBe('All fit with the front rail from 90 mm (Switch) to 115 mm (Storage).');
+  expect(describeAdvice([SWITCH, SERVER, STORAGE])).toBe(
+    'All fit with the front rail from 90 mm (Switch) to 115 mm (Storage).',
+  );
 });
 
 test('names only the conflicting devices with the depth that fits them', () => {
@@ -33,13 +44,20 @@ test('names only the conflicting devices with the depth that fits them', () => {
 });
 
 test('names the two devices whose rail spacings conflict', () => {
-  const longKit = buildDevice({ model: 'GPU', mounting: { type: 'railKit', minSpacingMm: 780, maxSpacingMm: 900 } });
+  const longKit = buildDevice({
+    model: 'GPU',
+    mounting: { type: 'railKit', minSpacingMm: 780, maxSpacingMm: 900 },
+  });
 
-  expect(describeAdvice([SWITCH, SERVER, longKit])).toBe('No rail spacing suits both: GPU needs at least 780 mm, and Server at most 760 mm.');
+  expect(describeAdvice([SWITCH, SERVER, longKit])).toBe(
+    'No rail spacing suits both: GPU needs at least 780 mm, and Server at most 760 mm.',
+  );
 });
 
 test('adds the vendor when two devices share a model', () => {
-  expect(describeAdvice([SWITCH, { ...STORAGE, vendor: 'Norden', model: 'Switch' }])).toContain('90 mm (Acme Switch) to 115 mm (Norden Switch)');
+  expect(describeAdvice([SWITCH, { ...STORAGE, vendor: 'Norden', model: 'Switch' }])).toContain(
+    '90 mm (Acme Switch) to 115 mm (Norden Switch)',
+  );
 });
 
 test('a suggested common position is OK for every device', () => {
@@ -56,10 +74,19 @@ test('a suggested common position is OK for every device', () => {
 
 test('the chart axis overlaps every OK range', () => {
   fc.assert(
-    fc.property(rackArbitrary, devicesArbitrary, fc.constantFrom('front', 'rear'), (rack, devices, rail) => {
-      const { rows, axis } = buildRangeChart(compareDevices(rack, devices), rail);
+    fc.property(
+      rackArbitrary,
+      devicesArbitrary,
+      fc.constantFrom('front', 'rear'),
+      (rack, devices, rail) => {
+        const { rows, axis } = buildRangeChart(compareDevices(rack, devices), rail);
 
-      expect(rows.filter(({ range }) => range && (range.maxMm < axis.minMm || range.minMm > axis.maxMm))).toEqual([]);
-    }),
+        expect(
+          rows.filter(
+            ({ range }) => range && (range.maxMm < axis.minMm || range.minMm > axis.maxMm),
+          ),
+        ).toEqual([]);
+      },
+    ),
   );
 });

@@ -1,4 +1,10 @@
-import type { SkCanvas, SkPaint, SkPathBuilder, SkPicture } from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkColor,
+  SkPaint,
+  SkPathBuilder,
+  SkPicture,
+} from '@shopify/react-native-skia';
 
 import type { GroupShape, Point, RectShape, Scene, Shape, StrokeShape } from './scene';
 import {
@@ -22,15 +28,24 @@ interface DrawContext {
   pathBuilder: SkPathBuilder;
 }
 
+/** Bounded by the size of the palettes. */
+const parsedColors = new Map<string, SkColor>();
+
+function getColor(skia: SkiaApi, cssColor: string): SkColor {
+  const color = parsedColors.get(cssColor) ?? skia.Color(cssColor);
+  parsedColors.set(cssColor, color);
+  return color;
+}
+
 function drawRect({ skia, canvas, fillPaint }: DrawContext, shape: RectShape): void {
   const { left, top, right, bottom } = shape.bounds;
   const rect = { x: left, y: top, width: right - left, height: bottom - top };
-  const color = skia.Color(shape.color);
+  const color = getColor(skia, shape.color);
   const gradient = shape.bottomColor
     ? skia.Shader.MakeLinearGradient(
         { x: left, y: top },
         { x: left, y: bottom },
-        [color, skia.Color(shape.bottomColor)],
+        [color, getColor(skia, shape.bottomColor)],
         [0, 1],
         TILE_MODE_CLAMP,
       )
@@ -43,20 +58,26 @@ function drawRect({ skia, canvas, fillPaint }: DrawContext, shape: RectShape): v
   gradient?.dispose();
 }
 
-function drawPath({ canvas, pathBuilder }: DrawContext, contours: Point[][], paint: SkPaint): void {
-  for (const points of contours) pathBuilder.addPoly(points, false);
+function drawPath({ canvas, pathBuilder }: DrawContext, points: Point[], paint: SkPaint): void {
+  pathBuilder.addPoly(points, false);
   runAndDispose(pathBuilder.detach(), path => canvas.drawPath(path, paint));
 }
 
 function drawStroke(context: DrawContext, { polylines, style }: StrokeShape): void {
-  const { skia, strokePaint } = context;
+  const { skia, canvas, strokePaint } = context;
   const dashEffect = style.dash ? skia.PathEffect.MakeDash(style.dash, 0) : null;
 
-  strokePaint.setColor(skia.Color(style.color));
+  strokePaint.setColor(getColor(skia, style.color));
   strokePaint.setStrokeWidth(style.width);
   strokePaint.setStrokeCap(style.hasRoundCaps ? STROKE_CAP_ROUND : STROKE_CAP_BUTT);
   strokePaint.setPathEffect(dashEffect);
-  drawPath(context, polylines, strokePaint);
+  for (const points of polylines) {
+    const [start, end] = points;
+    // Most polylines are single segments, which need no native path object.
+    if (start && end && points.length === 2)
+      canvas.drawLine(start.x, start.y, end.x, end.y, strokePaint);
+    else drawPath(context, points, strokePaint);
+  }
   dashEffect?.dispose();
 }
 
@@ -74,8 +95,8 @@ function drawShape(context: DrawContext, shape: Shape): void {
     case 'rect':
       return drawRect(context, shape);
     case 'polygon':
-      context.fillPaint.setColor(context.skia.Color(shape.color));
-      return drawPath(context, [shape.points], context.fillPaint);
+      context.fillPaint.setColor(getColor(context.skia, shape.color));
+      return drawPath(context, shape.points, context.fillPaint);
     case 'stroke':
       return drawStroke(context, shape);
     case 'text':

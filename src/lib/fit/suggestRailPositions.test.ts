@@ -58,13 +58,11 @@ describe('properties', () => {
       isReversed: fc.boolean(),
       mounting: fc.oneof(
         fc.constantFrom({ type: 'bothRails' }, { type: 'singleRail' }),
-        fc
-          .integer({ min: 1, max: 110 })
-          .map(minSpacingMm => ({
-            type: 'railKit',
-            minSpacingMm,
-            maxSpacingMm: minSpacingMm + 10,
-          })),
+        fc.integer({ min: 1, max: 110 }).map(minSpacingMm => ({
+          type: 'railKit',
+          minSpacingMm,
+          maxSpacingMm: minSpacingMm + 10,
+        })),
       ),
     })
     .map(overrides => buildCheckInput({ rackDepthMm: 100, ...overrides }));

@@ -1,7 +1,28 @@
-import type { FormApi } from 'final-form';
-import { useCallback, useSyncExternalStore } from 'react';
+import type { FormApi, FormState } from 'final-form';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import type { FormErrors } from './createFieldReader';
+
+interface FormStore<Values> {
+  getState(): FormState<Values>;
+  subscribe(onChange: () => void): () => void;
+}
+
+/** Keeps the state of the last notification, because form.getState builds a new one per call. */
+function createFormStore<Values>(form: FormApi<Values>): FormStore<Values> {
+  let state = form.getState();
+  return {
+    getState: () => state,
+    subscribe: onChange =>
+      form.subscribe(
+        newState => {
+          state = newState;
+          onChange();
+        },
+        { values: true, errors: true },
+      ),
+  };
+}
 
 /**
  * Renders the caller again only when the result of `select` changes identity.
@@ -13,12 +34,9 @@ export function useFormSelector<Values, Selected>(
   form: FormApi<Values>,
   select: (values: Values, errors: FormErrors) => Selected,
 ): Selected {
-  const subscribe = useCallback(
-    (onChange: () => void) => form.subscribe(onChange, { values: true, errors: true }),
-    [form],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const { values, errors = {} } = form.getState();
+  const store = useMemo(() => createFormStore(form), [form]);
+  return useSyncExternalStore(store.subscribe, () => {
+    const { values, errors = {} } = store.getState();
     return select(values, errors);
   });
 }

@@ -1,5 +1,4 @@
-import type { Device } from '../records/device';
-import { normalizeText } from '../search/normalizeText';
+import { getDeviceNameKey, type Device } from '../records/device';
 import type { ImportError } from './importErrors';
 import type { DeviceRow } from './parseDeviceCsv';
 
@@ -26,10 +25,6 @@ function groupByKey<T>(items: T[], getKey: (item: T) => string): Map<string, T[]
     else groups.set(key, [item]);
   }
   return groups;
-}
-
-function getNameKey({ vendor = '', model = '' }: { vendor?: string; model?: string }): string {
-  return `${normalizeText(vendor)}\0${normalizeText(model)}`.replace(/\s+/g, ' ');
 }
 
 /** Keeps the first of several identical rows, and appends the others to `errors`. */
@@ -68,10 +63,10 @@ export function matchRows(
   const deviceById = new Map(existingDevices.map(device => [device.id, device]));
   const unpairedDevicesByName = groupByKey(
     existingDevices.filter(device => !uniqueIds.has(device.id)),
-    getNameKey,
+    getDeviceNameKey,
   );
 
-  for (const [nameKey, sameNameRows] of groupByKey(rows, row => getNameKey(row.cells))) {
+  for (const [nameKey, sameNameRows] of groupByKey(rows, row => getDeviceNameKey(row.cells))) {
     const sameNameDevices = unpairedDevicesByName.get(nameKey) ?? [];
     const deviceCount = sameNameDevices.length;
 

@@ -29,10 +29,9 @@ export function useAsyncTask(describeError: (error: unknown) => string): AsyncTa
       await task();
     } catch (error) {
       setFailure({ error });
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
     }
+    isRunningRef.current = false;
+    setIsRunning(false);
   }
 
   return { isRunning, errorMessage: failure && describeError(failure.error), runTask };

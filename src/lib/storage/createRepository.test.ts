@@ -41,18 +41,29 @@ test('stores SQL syntax in a name as text', async () => {
 });
 
 test.each([250, 501])('lists all %d rows across pages', async rowCount => {
-  const devices = Array.from({ length: rowCount }, (_, index) => buildDevice({ id: `device-${index}` }));
+  const devices = Array.from({ length: rowCount }, (_, index) =>
+    buildDevice({ id: `device-${index}` }),
+  );
   await repository.importRecords({ devices, checks: [] });
 
   expect((await repository.listDevices()).records).toEqual(devices);
 });
 
-test.each([`cables_json = '{'`, 'depth_mm = -1', `mounting_json = '{"type":"shelf"}'`])('counts a row with %s as unreadable', async assignment => {
-  await repository.importRecords({ devices: [buildDevice({ id: 'invalid' }), buildDevice({ id: 'valid' })], checks: [] });
-  database.run(`UPDATE devices SET ${assignment} WHERE id = 'invalid'`);
+test.each([`cables_json = '{'`, 'depth_mm = -1', `mounting_json = '{"type":"shelf"}'`])(
+  'counts a row with %s as unreadable',
+  async assignment => {
+    await repository.importRecords({
+      devices: [buildDevice({ id: 'invalid' }), buildDevice({ id: 'valid' })],
+      checks: [],
+    });
+    database.run(`UPDATE devices SET ${assignment} WHERE id = 'invalid'`);
 
-  expect(await repository.listDevices()).toMatchObject({ records: [{ id: 'valid' }], unreadableCount: 1 });
-});
+    expect(await repository.listDevices()).toMatchObject({
+      records: [{ id: 'valid' }],
+      unreadableCount: 1,
+    });
+  },
+);
 
 test('keeps createdAt when a check is renamed', async () => {
   const check = buildSavedCheck();
@@ -60,13 +71,19 @@ test('keeps createdAt when a check is renamed', async () => {
 
   await repository.renameCheck(check.id, 'Row C', '2027-02-01T00:00:00.000Z');
 
-  expect((await repository.listChecks()).records).toEqual([{ ...check, name: 'Row C', updatedAt: '2027-02-01T00:00:00.000Z' }]);
+  expect((await repository.listChecks()).records).toEqual([
+    { ...check, name: 'Row C', updatedAt: '2027-02-01T00:00:00.000Z' },
+  ]);
 });
 
 test('rolls back the devices of an import whose checks fail', async () => {
-  database.run("CREATE TRIGGER reject_check BEFORE INSERT ON saved_checks BEGIN SELECT RAISE(ABORT, 'disk full'); END");
+  database.run(
+    "CREATE TRIGGER reject_check BEFORE INSERT ON saved_checks BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+  );
 
-  await expect(repository.importRecords({ devices: [buildDevice()], checks: [buildSavedCheck()] })).rejects.toThrow('disk full');
+  await expect(
+    repository.importRecords({ devices: [buildDevice()], checks: [buildSavedCheck()] }),
+  ).rejects.toThrow('disk full');
 
   expect((await repository.listDevices()).records).toEqual([]);
 });

@@ -28,7 +28,7 @@ const SCROLL_ANCHOR = { minIndexForVisible: 1 };
 export function CheckerPage(): ReactNode {
   const { t } = useTranslation();
   const hasShownVerdict = useHasShownVerdict();
-  const scroll = useCheckerScroll(hasShownVerdict);
+  const { scrollViewRef, deviceCardRef, ...scroll } = useCheckerScroll(hasShownVerdict);
   const { bannerHeight, measureBanner } = useBannerHeight();
   const { rackDepthRef, deviceDepthRef, beginNewCheck } = useNewCheck();
   const [isMountingExpanded, setIsMountingExpanded] = useState(false);
@@ -44,7 +44,7 @@ export function CheckerPage(): ReactNode {
       footer={<CheckerFooter onNextRack={() => beginNewCheck('sameDevice')} />}
     >
       <PageScrollView
-        ref={scroll.scrollViewRef}
+        ref={scrollViewRef}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onScroll={scroll.trackScroll}
       >
@@ -60,7 +60,7 @@ export function CheckerPage(): ReactNode {
         </View>
         <MarginCard />
         <RackCard depthRef={rackDepthRef} />
-        <View ref={scroll.deviceCardRef} collapsable={false}>
+        <View ref={deviceCardRef} collapsable={false}>
           <DeviceCard
             depthRef={deviceDepthRef}
             isMountingExpanded={isMountingExpanded}

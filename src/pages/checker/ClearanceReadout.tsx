@@ -8,10 +8,24 @@ import { VERDICT_ICONS } from '../../components/VerdictChip';
 import { getSideResult } from '../../lib/fit/computeFit';
 import { describeLimit } from '../../lib/fit/describeFit';
 import type { RackSide } from '../../lib/fit/schemas';
+import type { Verdict } from '../../lib/fit/verdict';
 import { formatClearance, joinLengthUnits } from '../../lib/length/formatLength';
 import { useCheckerSelector } from '../../lib/state/CheckerProvider';
 import { panelColors } from '../../lib/theme/colors';
 import { spacing } from '../../lib/theme/tokens';
+
+function ReadoutTitle({ title, verdict }: { title: string; verdict?: Verdict }): ReactNode {
+  return (
+    <View style={styles.titleRow}>
+      <AppText variant="caption" color={panelColors.mutedText} style={styles.title}>
+        {title}
+      </AppText>
+      {verdict && (
+        <Icon name={VERDICT_ICONS[verdict]} size="small" color={panelColors.verdict[verdict]} />
+      )}
+    </View>
+  );
+}
 
 export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
   const { t } = useTranslation();
@@ -33,12 +47,7 @@ export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
 
   return (
     <View accessible role="group" aria-label={label} style={styles.readout}>
-      <View style={styles.titleRow}>
-        <AppText variant="caption" color={panelColors.mutedText} style={styles.title}>
-          {title}
-        </AppText>
-        {sideResult && <Icon name={VERDICT_ICONS[sideResult.state]} size="small" color={color} />}
-      </View>
+      <ReadoutTitle title={title} verdict={sideResult?.state} />
       <View style={styles.valueRow}>
         <AppText
           variant="readout"

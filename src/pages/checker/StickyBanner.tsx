@@ -11,12 +11,12 @@ import {
   describeSpacingViolation,
   describeVerdictReason,
 } from '../../lib/fit/describeFit';
+import { describeBlockingField } from '../../lib/forms/describeBlockingField';
 import { useCheckerSelector } from '../../lib/state/CheckerProvider';
-import type { Check } from '../../lib/state/deriveCheckerState';
+import type { CheckerState } from '../../lib/state/deriveCheckerState';
 import { panelColors } from '../../lib/theme/colors';
 import { createThemedStyles } from '../../lib/theme/theme';
 import { BANNER_HEIGHT, BAR_MAX_FONT_SCALE, radii, spacing } from '../../lib/theme/tokens';
-import { describeBlockingField } from './describeBlockingField';
 
 interface StickyBannerProps {
   /** True when the rest of the panel has scrolled out of view. */
@@ -25,8 +25,12 @@ interface StickyBannerProps {
   onPress(): void;
 }
 
-/** With the readouts out of view, the banner shows their values, unless the rails are the cause. */
-function describeDetachedCheck({ input, result }: Check, t: TFunction): string {
+function getBannerMessage(state: CheckerState, isDetached: boolean, t: TFunction): string {
+  if (state.check === null) return describeBlockingField(state.values, state.errors, 'checker', t);
+  const { input, result } = state.check;
+  if (!isDetached) return describeVerdictReason(input, result, t);
+
+  // With the readouts out of view, the banner shows their values, unless the rails are the cause.
   const areClearancesOk = result.frontState === 'OK' && result.rearState === 'OK';
   const spacingNote = describeSpacingViolation(input, result, t);
   return areClearancesOk && spacingNote !== null ? spacingNote : describeClearances(result, t);
@@ -36,13 +40,10 @@ function describeDetachedCheck({ input, result }: Check, t: TFunction): string {
 export function StickyBanner({ isDetached, onLayout, onPress }: StickyBannerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const state = useCheckerSelector(current => current);
-  const { check } = state;
-  const message = check
-    ? describeVerdictReason(check.input, check.result, t)
-    : describeBlockingField(state, t);
+  const verdict = useCheckerSelector(state => state.check?.result.overall);
+  const message = useCheckerSelector(state => getBannerMessage(state, isDetached, t));
   const verdictLabel =
-    check && t('common.verdictLabel', { verdict: t(`fit.verdict.${check.result.overall}`) });
+    verdict && t('common.verdictLabel', { verdict: t(`fit.verdict.${verdict}`) });
 
   return (
     <View onLayout={onLayout} style={styles.container}>
@@ -54,11 +55,8 @@ export function StickyBanner({ isDetached, onLayout, onPress }: StickyBannerProp
         onPress={onPress}
         style={[styles.banner, isDetached && styles.detachedBanner]}
       >
-        {check ? (
-          <VerdictBanner
-            verdict={check.result.overall}
-            detail={isDetached ? describeDetachedCheck(check, t) : message}
-          />
+        {verdict ? (
+          <VerdictBanner verdict={verdict} detail={message} />
         ) : (
           <View style={styles.hint}>
             <Icon name="pencil-outline" color={panelColors.text} />

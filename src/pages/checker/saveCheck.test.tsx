@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
-  listButtonLabels,
+  listRowSummaries,
   openTab,
   pressButton,
 } from '../../../test/interactions';
@@ -25,7 +25,7 @@ describe('a new check', () => {
   test('is listed in Saved under its trimmed name', async () => {
     pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: 'Row B U12, OK' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Row B U12, OK/ })).toBeVisible();
   });
 
   test('is written once on a double tap', async () => {
@@ -53,7 +53,7 @@ describe('a new check', () => {
 
     pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: 'Row B U12, OK' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Row B U12, OK/ })).toBeVisible();
   });
 
   test('leads to the next rack with the same device', async () => {
@@ -72,7 +72,7 @@ describe('a check loaded from Saved', () => {
     await renderApp({ checks: [buildSavedCheck({ createdAt: '2020-01-01T00:00:00.000Z' })] });
     openTab('Saved');
     fillFields({ 'Search saved checks': 'U12' });
-    pressButton('Row B U12, OK');
+    pressButton(/^Row B U12, OK/);
     fillFields({ 'Front rail': '10' });
   });
 
@@ -82,7 +82,7 @@ describe('a check loaded from Saved', () => {
     pressButton('Update');
 
     await waitForSavedTab();
-    expect(listButtonLabels(/^Row B/)).toEqual(['Row B U12, NG']);
+    expect(listRowSummaries(/^Row B/)).toEqual(['Row B U12, NG']);
   });
 
   test('is kept by Save as new', async () => {
@@ -91,7 +91,7 @@ describe('a check loaded from Saved', () => {
     pressButton('Save as new');
 
     await waitForSavedTab();
-    expect(listButtonLabels(/^Row B/).sort()).toEqual(['Row B U12, NG', 'Row B U12, OK']);
+    expect(listRowSummaries(/^Row B/).sort()).toEqual(['Row B U12, NG', 'Row B U12, OK']);
   });
 
   test('saved under a new name is not hidden by the earlier search', async () => {
@@ -101,7 +101,7 @@ describe('a check loaded from Saved', () => {
     pressButton('Save as new');
 
     await waitForSavedTab();
-    expect(getButton('Comms room, NG')).toBeVisible();
+    expect(getButton(/^Comms room, NG/)).toBeVisible();
   });
 
   test('is no longer offered for Update after New check', () => {

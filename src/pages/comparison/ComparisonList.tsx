@@ -46,8 +46,8 @@ export function ComparisonList({ entries }: { entries: ComparisonEntry[] }): Rea
         return (
           <ListCell key={entry.device.id} index={index} itemCount={entries.length}>
             <Touchable
-              label={`${name}, ${t(`fit.verdict.${verdict}`)}`}
-              accessibilityHint={`${detail}\n${t('comparison.openInChecker')}`}
+              label={`${name}, ${detail}, ${t(`fit.verdict.${verdict}`)}`}
+              accessibilityHint={t('comparison.openInChecker')}
               onPress={() => openInChecker(entry.device)}
             >
               <SummaryRow

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { buildCheckInput, buildDevice } from '../../../test/builders';
 import {
   getField,
-  listButtonLabels,
+  listRowSummaries,
   openTab,
   pressButton,
   selectOption,
@@ -42,7 +42,7 @@ test('lists only the selected devices', async () => {
 
   pressButton('Check together');
 
-  expect(listButtonLabels(/^Acme/)).toEqual(['Acme Leaf, OK']);
+  expect(listRowSummaries(/^Acme/)).toEqual(['Acme Leaf, OK']);
 });
 
 test('moves the rails to where every device is OK', async () => {
@@ -64,7 +64,7 @@ test('charts the rear rail on request', async () => {
 test('opens a tapped device in the Checker', async () => {
   await compareAllDevices();
 
-  pressButton('Acme Storage, Caution');
+  pressButton(/^Acme Storage,.* Caution/s);
 
   expect(getField('Device depth')).toHaveDisplayValue('845');
 });

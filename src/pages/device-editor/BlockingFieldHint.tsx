@@ -4,22 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { findBlockingField } from '../../lib/forms/findBlockingField';
-import { getFieldLabel } from '../../lib/forms/fieldLabels';
+import { describeBlockingField } from '../../lib/forms/describeBlockingField';
 import type { DeviceFormValues } from '../../lib/forms/formValues';
 import { useFormSelector } from '../../lib/forms/useFormSelector';
 
 /** Says why Save is disabled. */
 export function BlockingFieldHint({ form }: { form: FormApi<DeviceFormValues> }): ReactNode {
   const { t } = useTranslation();
-  const hint = useFormSelector(form, (values, errors) => {
-    const field = findBlockingField(errors);
-    if (field === null) return null;
-    const label = getFieldLabel(field.name, values.isReversed, t).toLowerCase();
-    return t(`editor.blockingField.${field.action}`, { label });
-  });
+  const hint = useFormSelector(form, (values, errors) =>
+    describeBlockingField(values, errors, 'editor', t),
+  );
 
-  if (hint === null) return null;
+  if (hint === '') return null;
   return (
     <AppText variant="caption" isMuted style={styles.hint}>
       {hint}

@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
-  listButtonLabels,
+  listRowSummaries,
   openTab,
   pressButton,
 } from '../../../test/interactions';
@@ -77,7 +77,7 @@ describe('adding', () => {
 
     fillFields({ 'Search vendor or model': model });
 
-    expect(listButtonLabels(/ – \d+ mm/)).toEqual([`Kestrel ${model} – 460 mm, Caution`]);
+    expect(listRowSummaries(/ – \d+ mm/)).toEqual([`Kestrel ${model} – 460 mm, Caution`]);
   });
 
   test('warns about a repeated name without blocking it', () => {
@@ -100,7 +100,7 @@ describe('adding', () => {
 
     pressButton('Discard');
 
-    expect(listButtonLabels(/ – \d+ mm/)).toEqual(['Acme SX-2200 – 760 mm, OK']);
+    expect(listRowSummaries(/ – \d+ mm/)).toEqual(['Acme SX-2200 – 760 mm, OK']);
   });
 });
 

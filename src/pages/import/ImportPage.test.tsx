@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDevice } from '../../../test/builders';
-import { getButton, listButtonLabels, openTab, pressButton } from '../../../test/interactions';
+import { getButton, listRowSummaries, openTab, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const CSV_TEXT = `vendor,model,depth_mm,front_protrusion_mm,rear_protrusion_mm
@@ -33,7 +33,7 @@ describe('the review', () => {
     await screen.findByText('Review import');
   });
 
-  test.each(['New: 1', 'Updated: 1', 'Rejected: 1', 'Rounded: 1'])('counts "%s"', name => {
+  test.each(['1 New', '1 Updated', '1 Rejected', '1 Rounded'])('counts "%s"', name => {
     expect(screen.getByRole('tab', { name })).toBeVisible();
   });
 
@@ -50,7 +50,7 @@ describe('the review', () => {
     pressButton('Import 2 devices');
 
     await waitFor(() =>
-      expect(listButtonLabels(/ – [\d.]+ mm/)).toEqual([
+      expect(listRowSummaries(/ – [\d.]+ mm/)).toEqual([
         'Acme SX-2200 – 770 mm',
         'Kestrel Leaf – 460.1 mm',
       ]),

@@ -61,7 +61,7 @@ export function ReviewSummary({
             <Touchable
               key={category}
               role="tab"
-              label={`${label}: ${itemCount}`}
+              label={`${itemCount} ${label}`}
               aria-selected={isSelected}
               onPress={() => onSelectCategory(category)}
               style={[styles.tab, isSelected && styles.selectedTab]}

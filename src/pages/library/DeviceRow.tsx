@@ -17,33 +17,25 @@ import { useTheme } from '../../lib/theme/theme';
 interface DeviceRowProps {
   device: Device;
   rack: Rack | null;
-  query: string;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
-  onPress(): void;
-  onLongPress?(): void;
-  onDelete?(): void;
+  onPress(device: Device): void;
+  onLongPress?(device: Device): void;
+  onDelete?(device: Device): void;
 }
 
-export function DeviceRow({
-  device,
-  rack,
-  query,
-  isSelected,
-  ...handlers
-}: DeviceRowProps): ReactNode {
+export function DeviceRow({ device, rack, isSelected, ...handlers }: DeviceRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const verdict = rack && computeFit(createCheckInput(rack, device)).overall;
   const depth = t('common.lengthMm', { length: formatLength(device.depthMm) });
-  const title = `${getDeviceName(device)} – ${depth}`;
   const installation = describeInstallation(device, t);
+  const description = `${getDeviceName(device)} – ${depth}, ${installation}`;
 
   return (
     <SwipeableRow
-      recordId={device.id}
-      label={verdict ? `${title}, ${t(`fit.verdict.${verdict}`)}` : title}
-      hint={installation}
+      record={device}
+      label={verdict ? `${description}, ${t(`fit.verdict.${verdict}`)}` : description}
       isChecked={isSelected}
       {...handlers}
     >
@@ -56,9 +48,9 @@ export function DeviceRow({
       )}
       <View style={styles.texts}>
         <AppText>
-          <HighlightedText text={device.vendor} query={query} />{' '}
+          <HighlightedText text={device.vendor} />{' '}
           <Emphasis>
-            <HighlightedText text={device.model} query={query} />
+            <HighlightedText text={device.model} />
           </Emphasis>
           {` – ${joinLengthUnits(depth)}`}
         </AppText>

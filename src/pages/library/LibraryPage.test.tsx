@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
-  listButtonLabels,
+  listRowSummaries,
   openTab,
   pressButton,
   requestRowDeletion,
@@ -19,7 +19,7 @@ const DEVICES = [
 ];
 const SERVER_ROW = 'Acme SX-2200 – 760 mm, OK';
 const STORAGE_ROW = 'Norden JBOD 60 – 940 mm, NG';
-const listRows = () => listButtonLabels(/ – \d+ mm/);
+const listRows = () => listRowSummaries(/ – \d+ mm/);
 
 let context;
 
@@ -40,7 +40,7 @@ describe('the list', () => {
 
     openTab('Library');
 
-    expect(getButton('Acme SX-2200 – 760 mm, NG')).toBeVisible();
+    expect(getButton(/^Acme SX-2200 – 760 mm,.* NG/s)).toBeVisible();
   });
 
   test('hides the other verdicts under "OK only"', () => {
@@ -79,7 +79,7 @@ describe('the list', () => {
   });
 
   test('loses a device whose deletion is confirmed', async () => {
-    requestRowDeletion(SERVER_ROW);
+    requestRowDeletion(/SX-2200/);
 
     pressButton('Delete');
 
@@ -87,7 +87,7 @@ describe('the list', () => {
   });
 
   test('keeps a device whose deletion is canceled', async () => {
-    requestRowDeletion(SERVER_ROW);
+    requestRowDeletion(/SX-2200/);
 
     pressButton('Cancel');
 
@@ -96,12 +96,12 @@ describe('the list', () => {
 
   test('keeps a device whose deletion fails', async () => {
     context.setReadOnly(true);
-    requestRowDeletion(SERVER_ROW);
+    requestRowDeletion(/SX-2200/);
 
     pressButton('Delete');
 
     await screen.findByText('Could not save – try again');
-    expect(getButton(SERVER_ROW)).toBeVisible();
+    expect(getButton(/SX-2200/)).toBeVisible();
   });
 
   test('is shared as CSV', async () => {
@@ -133,7 +133,7 @@ describe('picker mode', () => {
   beforeEach(() => pressButton('Pick from library'));
 
   test('checks the tapped device in the current rack', () => {
-    pressButton(SERVER_ROW);
+    pressButton(/SX-2200/);
 
     expect(
       screen.getByLabelText('Rear clearance: 95.0 mm, OK. Power cable takes 95 mm'),
@@ -141,7 +141,7 @@ describe('picker mode', () => {
   });
 
   test('restores the typed device on Undo', () => {
-    pressButton(SERVER_ROW);
+    pressButton(/SX-2200/);
 
     pressButton('Undo');
 
@@ -149,7 +149,7 @@ describe('picker mode', () => {
   });
 
   test('drops the device name once a dimension is edited', () => {
-    pressButton(SERVER_ROW);
+    pressButton(/SX-2200/);
     expect(screen.getByText('From the library: Acme SX-2200')).toBeVisible();
 
     fillFields({ 'Rear protrusion': '31' });

@@ -29,7 +29,7 @@ export function LibraryPage({ navigation, route }: TabPageProps<'Library'>): Rea
   const isPicker = usePickerMode({ navigation, route });
   const selection = useDeviceSelection(!isPicker);
   const [deviceToDelete, setDeviceToDelete] = useState<Device | null>(null);
-  const { selectedIds } = selection;
+  const { selectedIds, toggleDevice } = selection;
   const isBrowsing = !isPicker && selectedIds === null;
 
   function activateDevice(device: Device): void {
@@ -37,7 +37,7 @@ export function LibraryPage({ navigation, route }: TabPageProps<'Library'>): Rea
       applyDevice(device);
       navigation.navigate('Checker');
     } else if (selectedIds) {
-      selection.toggleDevice(device);
+      toggleDevice(device);
     } else {
       navigation.navigate('DeviceEditor', { device });
     }
@@ -80,11 +80,10 @@ export function LibraryPage({ navigation, route }: TabPageProps<'Library'>): Rea
           <DeviceRow
             device={device}
             rack={rack}
-            query={filter.query}
             isSelected={selectedIds?.includes(device.id)}
-            onPress={() => activateDevice(device)}
-            onLongPress={isBrowsing ? () => selection.toggleDevice(device) : undefined}
-            onDelete={isBrowsing ? () => setDeviceToDelete(device) : undefined}
+            onPress={activateDevice}
+            onLongPress={isBrowsing ? toggleDevice : undefined}
+            onDelete={isBrowsing ? setDeviceToDelete : undefined}
           />
         )}
       />

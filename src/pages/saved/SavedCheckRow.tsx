@@ -19,15 +19,13 @@ import { CheckThumbnail } from './CheckThumbnail';
 
 interface SavedCheckRowProps {
   check: SavedCheck;
-  query: string;
-  onPress(): void;
-  onOpenMenu(): void;
-  onDelete(): void;
+  onPress(check: SavedCheck): void;
+  onOpenMenu(check: SavedCheck): void;
+  onDelete(check: SavedCheck): void;
 }
 
 export function SavedCheckRow({
   check,
-  query,
   onPress,
   onOpenMenu,
   onDelete,
@@ -37,12 +35,17 @@ export function SavedCheckRow({
   const { isNarrow, hasLargeText } = useLayoutClass();
   const { name, input, result } = check;
   const date = formatDateTime(check.createdAt, useSettings().settings.language);
+  const deviceSuffix = input.deviceName === undefined ? '' : ` · ${input.deviceName}`;
 
   return (
     <SwipeableRow
-      recordId={check.id}
-      label={`${name}, ${t(`fit.verdict.${result.overall}`)}`}
-      hint={`${describeClearances(result, t)}. ${date}`}
+      record={check}
+      label={[
+        name,
+        t(`fit.verdict.${result.overall}`),
+        describeClearances(result, t),
+        date + deviceSuffix,
+      ].join(', ')}
       onPress={onPress}
       onLongPress={onOpenMenu}
       onDelete={onDelete}
@@ -50,7 +53,7 @@ export function SavedCheckRow({
         <IconButton
           icon="dots-vertical"
           label={t('saved.rowActions', { name })}
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(check)}
         />
       }
     >
@@ -58,7 +61,7 @@ export function SavedCheckRow({
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText weight="semibold" style={styles.name}>
-            <HighlightedText text={name} query={query} />
+            <HighlightedText text={name} />
           </AppText>
           <VerdictChip verdict={result.overall} />
         </View>
@@ -75,9 +78,7 @@ export function SavedCheckRow({
         </AppText>
         <AppText variant="label" isMuted numberOfLines={2}>
           {date}
-          {input.deviceName !== undefined && (
-            <HighlightedText text={` · ${input.deviceName}`} query={query} />
-          )}
+          <HighlightedText text={deviceSuffix} />
         </AppText>
       </View>
     </SwipeableRow>

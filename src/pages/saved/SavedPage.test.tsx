@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
-  listButtonLabels,
+  listRowSummaries,
   openTab,
   pressButton,
   requestRowDeletion,
@@ -51,17 +51,17 @@ function renameOlderCheck(name) {
 }
 
 test('lists the newest check first', () => {
-  expect(listButtonLabels(/^Row/)).toEqual(['Row B, NG', 'Row A, OK']);
+  expect(listRowSummaries(/^Row/)).toEqual(['Row B, NG', 'Row A, OK']);
 });
 
 test('finds a check by its device', () => {
   fillFields({ 'Search saved checks': 'sx2200' });
 
-  expect(listButtonLabels(/^Row/)).toEqual(['Row B, NG']);
+  expect(listRowSummaries(/^Row/)).toEqual(['Row B, NG']);
 });
 
 test('restores every input of a tapped check', async () => {
-  pressButton('Row B, NG');
+  pressButton(/^Row B, NG/);
 
   await waitFor(async () =>
     expect(parseCheckerForm(await context.repository.getDraft()).input).toEqual(NEWER_CHECK.input),
@@ -69,7 +69,7 @@ test('restores every input of a tapped check', async () => {
 });
 
 test('restores the replaced figures on Undo', () => {
-  pressButton('Row B, NG');
+  pressButton(/^Row B, NG/);
 
   pressButton('Undo');
 
@@ -79,18 +79,18 @@ test('restores the replaced figures on Undo', () => {
 test('keeps the position of a renamed check', async () => {
   renameOlderCheck('Row Z');
 
-  await waitFor(() => expect(listButtonLabels(/^Row/)).toEqual(['Row B, NG', 'Row Z, OK']));
+  await waitFor(() => expect(listRowSummaries(/^Row/)).toEqual(['Row B, NG', 'Row Z, OK']));
 });
 
 test.each(UNUSUAL_NAMES)('finds the name %s as typed after a restart', async name => {
   renameOlderCheck(name);
-  await screen.findByRole('button', { name: `${name}, OK` });
+  await screen.findByRole('button', { name });
   await restartApp(context);
   openTab('Saved');
 
   fillFields({ 'Search saved checks': name });
 
-  expect(listButtonLabels(/, (OK|NG)$/)).toEqual([`${name}, OK`]);
+  expect(listRowSummaries(/, (OK|NG), /)).toEqual([`${name}, OK`]);
 });
 
 test('keeps the old name when a rename fails', async () => {
@@ -99,26 +99,26 @@ test('keeps the old name when a rename fails', async () => {
   renameOlderCheck('Row Z');
 
   await screen.findByText('Could not save – try again');
-  expect(getButton('Row A, OK')).toBeVisible();
+  expect(getButton(/^Row A, OK/)).toBeVisible();
 });
 
 test('deletes a check after a confirmation that names it', async () => {
-  requestRowDeletion('Row A, OK');
+  requestRowDeletion(/^Row A, OK/);
   expect(screen.getByText('Delete “Row A”?')).toBeVisible();
 
   pressButton('Delete');
 
-  await waitFor(() => expect(listButtonLabels(/^Row/)).toEqual(['Row B, NG']));
+  await waitFor(() => expect(listRowSummaries(/^Row/)).toEqual(['Row B, NG']));
 });
 
 test('keeps a check whose deletion fails', async () => {
   context.setReadOnly(true);
-  requestRowDeletion('Row A, OK');
+  requestRowDeletion(/^Row A, OK/);
 
   pressButton('Delete');
 
   await screen.findByText('Could not save – try again');
-  expect(getButton('Row A, OK')).toBeVisible();
+  expect(getButton(/^Row A, OK/)).toBeVisible();
 });
 
 test('keeps a check unchanged when its device is edited', async () => {

@@ -39,6 +39,9 @@ export function SavedPage({ navigation, route }: TabPageProps<'Saved'>): ReactNo
     setQuery('');
   }
 
+  const openMenu = (check: SavedCheck): void => setModal({ type: 'menu', check });
+  const requestDeletion = (check: SavedCheck): void => setModal({ type: 'delete', check });
+
   function openInChecker(check: SavedCheck): void {
     loadSavedCheck(check);
     navigation.navigate('Checker');
@@ -92,10 +95,9 @@ export function SavedPage({ navigation, route }: TabPageProps<'Saved'>): ReactNo
         renderRow={check => (
           <SavedCheckRow
             check={check}
-            query={query}
-            onPress={() => openInChecker(check)}
-            onOpenMenu={() => setModal({ type: 'menu', check })}
-            onDelete={() => setModal({ type: 'delete', check })}
+            onPress={openInChecker}
+            onOpenMenu={openMenu}
+            onDelete={requestDeletion}
           />
         )}
       />

@@ -15,8 +15,8 @@ export const fit: Translations['fit'] = {
   },
   part: {
     device: '機器本体',
-    frontProtrusion: '突起 Pf',
-    rearProtrusion: '突起 Pr',
+    frontProtrusion: '突起（Pf）',
+    rearProtrusion: '突起（Pr）',
     railKit: 'レールキット',
     power: '電源ケーブル',
     fiber: '光ケーブル',
