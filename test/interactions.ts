@@ -32,8 +32,12 @@ export function fillFields(textByLabel: Record<string, string>) {
     fireEvent.changeText(getField(label), text);
 }
 
+export function getNativeSlider(rail: 'Front rail' | 'Rear rail') {
+  return screen.getByLabelText(`${rail} position`).findByType('RNCSlider');
+}
+
 export function moveSlider(rail: 'Front rail' | 'Rear rail', value: number) {
-  fireEvent(screen.getByLabelText(`${rail} position`), 'valueChange', value);
+  fireEvent(getNativeSlider(rail), 'valueChange', value);
 }
 
 export function requestRowDeletion(name: Name) {

@@ -1,6 +1,7 @@
 import './patchCanvasKit';
 
 import { act, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { App } from '../src/App';
 import type { CheckInput } from '../src/lib/fit/schemas';
@@ -11,6 +12,9 @@ import { createTestServices, type TestContext } from './createTestServices';
 // Timers advance only inside waitFor and findBy, so no test depends on the speed of the machine.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
+
+// React Native's TextInput mock lacks this native method.
+TextInput.prototype.setSelection = jest.fn();
 
 interface RenderOptions extends Partial<RecordBatch> {
   /** The figures that the Checker opens with. */

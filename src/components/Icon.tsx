@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it carries the accessibility label. */
-export const Icon = memo(function Icon({ name, color, size = 'medium' }: IconProps): ReactNode {
+export function Icon({ name, color, size = 'medium' }: IconProps): ReactNode {
   return <MaterialDesignIcons aria-hidden name={name} color={color} size={ICON_SIZES[size]} />;
-});
+}

@@ -65,6 +65,6 @@ export function NameDialog({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   clearances: { flexShrink: 1 },
 });

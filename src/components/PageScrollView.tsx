@@ -12,6 +12,7 @@ export function PageScrollView(props: ComponentProps<typeof KeyboardAwareScrollV
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getAxisFraction } from '../lib/comparison/buildRangeChart';
-import type { LengthRange } from '../lib/length/lengthRange';
+import { getAxisFraction, type LengthRange } from '../lib/length/lengthRange';
 
 /** Keeps a range of a single position visible. */
 const OVERHANG = 1.5;

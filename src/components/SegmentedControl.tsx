@@ -75,7 +75,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SEGMENT_INSET + spacing.xs,
     borderRadius: radii.button,
   },
-  halfSegment: { minWidth: '50%' },
+  // Yoga resolves a percentage against the width including the border, so 50% would wrap.
+  halfSegment: { minWidth: '49%' },
   indicator: {
     position: 'absolute',
     inset: SEGMENT_INSET,

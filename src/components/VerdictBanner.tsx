@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,10 +20,7 @@ interface VerdictBannerProps {
   detail: string;
 }
 
-export const VerdictBanner = memo(function VerdictBanner({
-  verdict,
-  detail,
-}: VerdictBannerProps): ReactNode {
+export function VerdictBanner({ verdict, detail }: VerdictBannerProps): ReactNode {
   const { t } = useTranslation();
   const verdictLabel = t(`fit.verdict.${verdict}`);
   useAnnouncement(t('common.verdictLabel', { verdict: verdictLabel }));
@@ -50,7 +47,7 @@ export const VerdictBanner = memo(function VerdictBanner({
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   banner: {

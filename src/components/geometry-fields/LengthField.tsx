@@ -2,7 +2,7 @@ import { getIn } from 'final-form';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 
 import { getFieldLabel } from '../../lib/forms/fieldLabels';
 import { useFormSelector } from '../../lib/forms/useFormSelector';
@@ -69,6 +69,12 @@ export function LengthField({
 
   const windowWidth = useWindowDimensions().width;
 
+  function beginEditing(): void {
+    // iOS ignores selectTextOnFocus when the keyboard toolbar moves the focus.
+    if (Platform.OS === 'ios') inputRef.current?.setSelection(0, text.length);
+    onFocus();
+  }
+
   function changeText(newText: string): void {
     form.change(name, newText);
     onEdit?.();
@@ -96,7 +102,7 @@ export function LengthField({
             selectTextOnFocus={focusedName !== name && text !== ''}
             value={text}
             onChangeText={changeText}
-            onFocus={onFocus}
+            onFocus={beginEditing}
             onBlur={onBlur}
             style={styles.input}
           />

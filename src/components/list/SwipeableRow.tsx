@@ -93,6 +93,8 @@ export function SwipeableRow<T extends { id: string }>({
         aria-checked={isChecked}
         accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={requestDeletion}
+        // A canceled swipe restores the row without calling onSwipeableClose.
+        onPressIn={() => isSwiped && swipeableRef.current?.close()}
         onPress={isSwiped ? undefined : () => onPress(record)}
         onLongPress={isSwiped || !onLongPress ? undefined : () => onLongPress(record)}
         style={[styles.content, accessory !== undefined && styles.contentBeforeAccessory]}

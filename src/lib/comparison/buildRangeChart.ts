@@ -1,6 +1,6 @@
 import { getOkRailRange, getRailPositionMm, type OkRailRange } from '../fit/railConstraints';
 import type { RackSide } from '../fit/schemas';
-import { clampValue, type LengthRange } from '../length/lengthRange';
+import type { LengthRange } from '../length/lengthRange';
 import type { Comparison, ComparisonEntry } from './compareDevices';
 
 const TICK_STEPS_MM = [10, 20, 50, 100, 200];
@@ -66,9 +66,4 @@ export function buildRangeChart({ rack, entries }: Comparison, rail: RackSide): 
     axis,
     ticksMm: Array.from({ length: tickCount }, (_, index) => axis.minMm + index * stepMm),
   };
-}
-
-/** Maps `valueMm` to its position on `axis`, clamped to the interval from 0 to 1. */
-export function getAxisFraction(valueMm: number, axis: LengthRange): number {
-  return clampValue((valueMm - axis.minMm) / (axis.maxMm - axis.minMm), 0, 1);
 }

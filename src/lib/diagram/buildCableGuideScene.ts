@@ -19,7 +19,7 @@ import {
 } from './shapes';
 import { createText } from './textShapes';
 
-export const CABLE_GUIDE_HEIGHT = 158;
+const CABLE_GUIDE_HEIGHT = 158;
 
 const LABEL_Y = 20;
 const DIMENSION_Y = 35;

@@ -23,7 +23,7 @@ import type { Bounds, Scene, SceneOptions, Shape } from './scene';
 import { createBounds, createRect, createSegment, createStroke, getRectOutline } from './shapes';
 import { createText, type TextAlignment } from './textShapes';
 
-export const GUIDE_HEIGHT = 222;
+const GUIDE_HEIGHT = 222;
 
 const DOOR_LABEL_Y = 18;
 const DOOR_OVERHANG = 2;

@@ -1,4 +1,4 @@
-import { buildRangeChart, getAxisFraction, type RangeChart } from '../comparison/buildRangeChart';
+import { buildRangeChart, type RangeChart } from '../comparison/buildRangeChart';
 import type { Comparison } from '../comparison/compareDevices';
 import { getShortDeviceName } from '../comparison/describeComparison';
 import type { Bounds, Shape } from '../diagram/scene';
@@ -6,7 +6,7 @@ import { applyOpacity, createCenteredBounds, createGroup, createRect } from '../
 import { createText, createTextRun } from '../diagram/textShapes';
 import type { RackSide } from '../fit/schemas';
 import { formatLength } from '../length/formatLength';
-import type { LengthRange } from '../length/lengthRange';
+import { getAxisFraction, type LengthRange } from '../length/lengthRange';
 import {
   alignLeft,
   alignRight,

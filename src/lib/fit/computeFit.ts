@@ -10,12 +10,12 @@ export interface ClearanceLimit {
   lengthMm: number;
 }
 
-export interface SpacingViolation {
+interface SpacingViolation {
   type: 'deviceTooShort' | 'belowKitRange' | 'aboveKitRange';
   differenceMm: number;
 }
 
-export type UncheckedItem = 'powerCable' | 'railKit' | 'kitDepth';
+type UncheckedItem = 'powerCable' | 'railKit' | 'kitDepth';
 
 export interface CheckResult {
   frontClearanceMm: number;

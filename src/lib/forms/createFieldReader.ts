@@ -2,7 +2,7 @@ import type { LengthRange } from '../length/lengthRange';
 import { parseLength } from '../length/parseLength';
 import { findRangeError, type FieldError } from './fieldErrors';
 
-export type FormError = FieldError & {
+type FormError = FieldError & {
   /** The field in which more typing could resolve the error. Its focus defers the message. */
   incompleteFieldName?: string;
 };

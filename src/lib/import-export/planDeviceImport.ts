@@ -6,7 +6,7 @@ import { RowError, type ImportError, type ImportRounding } from './importErrors'
 import { matchRows, type MatchedRow } from './matchRows';
 import { parseDeviceCsv } from './parseDeviceCsv';
 
-export interface PlannedRow {
+interface PlannedRow {
   lineNumber: number;
   device: Device;
 }

@@ -5,7 +5,7 @@ import { normalizeText } from '../search/normalizeText';
 import { metadataSchema } from './metadata';
 import { createTextSchema, TEXT_LIMITS } from './text';
 
-export const deviceFieldsSchema = v.object({
+const deviceFieldsSchema = v.object({
   vendor: createTextSchema(TEXT_LIMITS.vendor),
   model: createTextSchema(TEXT_LIMITS.model),
   ...deviceGeometrySchema.entries,

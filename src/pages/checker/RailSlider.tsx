@@ -1,18 +1,21 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { RangeBar } from '../../components/RangeBar';
 import type { RackSide } from '../../lib/fit/schemas';
 import { formatLength } from '../../lib/length/formatLength';
-import { clampValue } from '../../lib/length/lengthRange';
+import { getAxisFraction } from '../../lib/length/lengthRange';
 import { useChecker, useCheckerSelector } from '../../lib/state/CheckerProvider';
 import { useTheme } from '../../lib/theme/theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../lib/theme/tokens';
 import { getSliderModel } from './getSliderModel';
-import { useMoveRail } from './useMoveRail';
+import { TrackTouchGuard } from './TrackTouchGuard';
+import { useRailActions } from './useRailActions';
+import { useSliderDrag } from './useSliderDrag';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const THUMB_SIZE = 24;
 /** From the slider's edge to the center of the thumb at either end. Android's SeekBar is padded. */
 const TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB_SIZE / 2;
@@ -21,26 +24,30 @@ export function RailSlider({ rail }: { rail: RackSide }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { revision } = useChecker();
-  const moveRail = useMoveRail(rail);
+  const { moveRail, stepRail } = useRailActions(rail);
   const input = useCheckerSelector(state => state.check?.input);
-  const { isEnabled, positionMm, track, travel, okRange } = getSliderModel(input, rail);
+  const model = getSliderModel(input, rail);
+  const { isEnabled, positionMm, track, travel, okRange } = model;
+  const drag = useSliderDrag(model, moveRail);
 
-  // `value` is frozen during a drag: Android drops updates to it, and on iOS they shake the thumb.
-  const [dragStartMm, setDragStartMm] = useState<number | null>(null);
-  // iOS can drag past upperLimit. Remounting returns the thumb to the clamped position.
-  const [overshootCount, setOvershootCount] = useState(0);
-
-  function moveToSliderValue(value: number): void {
-    moveRail(clampValue(Math.round(value), travel.minMm, travel.maxMm));
-  }
-
-  function finishDrag(value: number): void {
-    setDragStartMm(null);
-    if (Math.round(value) > travel.maxMm) setOvershootCount(count => count + 1);
-  }
-
+  // The wrapper is the accessibility element, because VoiceOver reads the native slider as an
+  // unnamed percentage.
   return (
-    <View style={styles.container}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('checker.railSlider', { rail: t(`fields.label.${rail}RailMm`) })}
+      aria-valuemin={track.minMm}
+      aria-valuemax={track.maxMm}
+      aria-valuenow={Math.round(positionMm)}
+      aria-valuetext={t('common.lengthMm', { length: formatLength(positionMm) })}
+      aria-disabled={!isEnabled}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={event =>
+        stepRail(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      style={styles.container}
+    >
       <View style={styles.okTrack}>
         {okRange && (
           <RangeBar
@@ -52,28 +59,27 @@ export function RailSlider({ rail }: { rail: RackSide }): ReactNode {
       </View>
       <Slider
         // iOS clamps a new value to the previous range, so a change of both needs a new instance.
-        key={`${track.maxMm}-${revision}-${overshootCount}`}
-        accessibilityLabel={t('checker.railSlider', { rail: t(`fields.label.${rail}RailMm`) })}
-        accessibilityValue={{ text: t('common.lengthMm', { length: formatLength(positionMm) }) }}
-        aria-valuemin={track.minMm}
-        aria-valuemax={track.maxMm}
-        aria-valuenow={Math.round(positionMm)}
-        aria-disabled={!isEnabled}
+        key={`${track.maxMm}-${revision}-${drag.overshootCount}`}
+        aria-hidden
+        importantForAccessibility="no"
         disabled={!isEnabled}
         step={1}
         minimumValue={track.minMm}
         maximumValue={track.maxMm}
         upperLimit={travel.maxMm}
-        value={dragStartMm ?? positionMm}
-        onSlidingStart={() => setDragStartMm(current => current ?? positionMm)}
-        onValueChange={moveToSliderValue}
-        onSlidingComplete={finishDrag}
+        value={drag.sliderValue}
+        onSlidingStart={drag.startDrag}
+        onValueChange={drag.updateDrag}
+        onSlidingComplete={drag.finishDrag}
         thumbSize={THUMB_SIZE}
         thumbTintColor={isEnabled ? colors.accent : colors.disabledText}
         minimumTrackTintColor={colors.border}
         maximumTrackTintColor={colors.border}
         style={styles.slider}
       />
+      {Platform.OS === 'ios' && (
+        <TrackTouchGuard thumbFraction={getAxisFraction(positionMm, track)} />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { getRailTravel } from '../../lib/fit/railTravel';
 import type { CheckInput, RackSide } from '../../lib/fit/schemas';
 import type { LengthRange } from '../../lib/length/lengthRange';
 
-interface SliderModel {
+export interface SliderModel {
   isEnabled: boolean;
   positionMm: number;
   /** The ends of the track, in whole millimeters. */

@@ -5,6 +5,7 @@ import {
   fillFields,
   getButton,
   getField,
+  getNativeSlider,
   getVerdict,
   moveSlider,
   openTab,
@@ -13,7 +14,7 @@ import {
 import { renderApp } from '../../../test/renderApp';
 
 const renderChecker = overrides => renderApp({ input: buildCheckInput(overrides) });
-const getFrontSlider = () => screen.getByLabelText('Front rail position');
+const getFrontSlider = () => getNativeSlider('Front rail');
 
 describe('sliders', () => {
   test('update the verdict', async () => {
@@ -53,6 +54,16 @@ describe('sliders', () => {
     fireEvent(getFrontSlider(), 'slidingComplete', 90);
 
     expect(getFrontSlider()).toHaveProp('value', 90);
+  });
+
+  test('move by 1 mm for a screen reader', async () => {
+    await renderChecker();
+
+    fireEvent(screen.getByLabelText('Front rail position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(getField('Front rail')).toHaveDisplayValue('51');
   });
 
   test('never take an invalid depth as their range', async () => {

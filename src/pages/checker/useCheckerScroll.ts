@@ -39,7 +39,8 @@ export function useCheckerScroll(hasShownVerdict: boolean): CheckerScroll {
   useEffect(() => {
     if (!isFocused || shownRevision.current === revision) return;
     shownRevision.current = revision;
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    // Android runs a scroll command before it mounts the new layout and applies the scroll anchor.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }));
   }, [isFocused, revision]);
 
   return {

@@ -6,6 +6,9 @@ import type { NewCheckMode } from '../../lib/forms/createFormValues';
 import { useStackNavigation } from '../../lib/navigation/useStackNavigation';
 import { useCheckerActions } from '../../lib/state/useCheckerActions';
 
+/** Android opens no keyboard until the sheet's window has closed and the tab is attached. */
+const FOCUS_DELAY_MS = 150;
+
 interface NewCheck {
   rackDepthRef: RefObject<LengthFieldHandle | null>;
   deviceDepthRef: RefObject<LengthFieldHandle | null>;
@@ -22,10 +25,13 @@ export function useNewCheck(): NewCheck {
   const [pendingMode, setPendingMode] = useState<NewCheckMode | null>(null);
 
   useEffect(() => {
-    if (pendingMode === null || !isFocused) return;
+    if (pendingMode === null || !isFocused) return undefined;
     const fieldRef = pendingMode === 'sameRack' ? deviceDepthRef : rackDepthRef;
-    fieldRef.current?.focus();
-    setPendingMode(null);
+    const timer = setTimeout(() => {
+      fieldRef.current?.focus();
+      setPendingMode(null);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [pendingMode, isFocused]);
 
   function beginNewCheck(mode: NewCheckMode): void {
