@@ -144,6 +144,7 @@ export class AppPage {
     await this.pressButton('Import a spreadsheet');
     await this.chooseFile('Choose a file', 'devices.csv', csvText);
     await this.pressButton(/^Import \d+ devices?$/);
+    await this.getButton('Check together').waitFor();
     await this.dismissToast();
   }
 
@@ -154,8 +155,8 @@ export class AppPage {
     await this.getButton('Next rack').waitFor();
   }
 
+  /** Does nothing when the toast has already timed out. */
   async dismissToast(): Promise<void> {
-    await this.pressButton('Dismiss');
-    await this.getButton('Dismiss').waitFor({ state: 'detached' });
+    await this.getButton('Dismiss').evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '../lib/theme/theme';
@@ -9,6 +9,9 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../lib/theme/tokens';
+
+/** Limits the system font scale of every AppText below its provider. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,9 +29,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const defaultColor = isMuted ? colors.mutedText : colors.text;
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../lib/navigation/useStackNavigation';
 import { useTheme } from '../lib/theme/theme';
 import { BAR_MAX_FONT_SCALE, HEADER_HEIGHT, spacing } from '../lib/theme/tokens';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 
 interface HeaderProps {
@@ -17,21 +17,22 @@ interface HeaderProps {
 
 export function Header({ title, leading, children }: HeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
-      {leading ?? <View style={styles.indent} />}
-      <AppText
-        role="heading"
-        variant="title"
-        weight="semibold"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      {children}
-    </View>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View style={styles.header}>
+        {leading ?? <View style={styles.indent} />}
+        <AppText
+          role="heading"
+          variant="title"
+          weight="semibold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {children}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet, type ModalProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../lib/theme/theme';
+import { MaxFontScaleContext } from './AppText';
 
 interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   label: string;
@@ -36,7 +37,7 @@ export function ModalLayer({
         onPress={onScrimPress}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      {children}
+      <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { CheckResult } from '../lib/fit/computeFit';
 import { describeClearances } from '../lib/fit/describeFit';
+import { joinLengthUnits } from '../lib/length/formatLength';
 import { spacing } from '../lib/theme/tokens';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
@@ -43,7 +44,7 @@ export function NameDialog({
       <View style={styles.summary}>
         <VerdictChip verdict={result.overall} />
         <AppText variant="caption" isMuted style={styles.clearances}>
-          {describeClearances(result, t)}
+          {joinLengthUnits(describeClearances(result, t))}
         </AppText>
       </View>
       <FieldRow>

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../lib/theme/theme';
-import { spacing } from '../lib/theme/tokens';
+import { BAR_MAX_FONT_SCALE, spacing } from '../lib/theme/tokens';
+import { MaxFontScaleContext } from './AppText';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,7 +27,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       {header}
       <View style={styles.body}>{children}</View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
       )}
     </View>
   );

@@ -39,7 +39,11 @@ export function SegmentedControl<Option extends string | number>({
             label={getOptionLabel(option)}
             aria-checked={isSelected}
             onPress={() => onChange(option)}
-            style={[styles.segment, options.length === 2 && styles.halfSegment]}
+            style={[
+              styles.segment,
+              isNarrow && styles.narrowSegment,
+              options.length === 2 && styles.halfSegment,
+            ]}
           >
             {isSelected && <View style={styles.indicator} />}
             <AppText
@@ -75,6 +79,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SEGMENT_INSET + spacing.xs,
     borderRadius: radii.button,
   },
+  narrowSegment: { paddingHorizontal: SEGMENT_INSET + spacing.xs / 2 },
   // Yoga resolves a percentage against the width including the border, so 50% would wrap.
   halfSegment: { minWidth: '49%' },
   indicator: {

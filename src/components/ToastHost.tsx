@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ToastMessage } from '../lib/state/toast';
 import { darkColors } from '../lib/theme/colors';
 import { darkTheme, ThemeContext } from '../lib/theme/theme';
-import { radii, spacing } from '../lib/theme/tokens';
-import { AppText } from './AppText';
+import { BAR_MAX_FONT_SCALE, radii, spacing } from '../lib/theme/tokens';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -25,33 +24,35 @@ function Toast({ message: toast }: { message: ToastMessage }): ReactNode {
   }
 
   return (
-    <ThemeContext value={darkTheme}>
-      <View role="status" style={[styles.toast, { marginTop: insets.top + spacing.xs }]}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check'}
-          color={isError ? darkColors.verdict.NG : darkColors.text}
-        />
-        <AppText variant="caption" numberOfLines={isError ? undefined : 2} style={styles.message}>
-          {toast.message}
-        </AppText>
-        {toast.action && (
-          <Button
-            variant="link"
-            label={toast.action.label}
-            onPress={runAction}
-            style={styles.action}
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <ThemeContext value={darkTheme}>
+        <View role="status" style={[styles.toast, { marginTop: insets.top + spacing.xs }]}>
+          <Icon
+            name={isError ? 'alert-circle' : 'check'}
+            color={isError ? darkColors.verdict.NG : darkColors.text}
           />
-        )}
-        <IconButton icon="close" label={t('common.dismiss')} onPress={() => hideMessage()} />
-      </View>
-    </ThemeContext>
+          <AppText variant="caption" numberOfLines={isError ? undefined : 2} style={styles.message}>
+            {toast.message}
+          </AppText>
+          {toast.action && (
+            <Button
+              variant="link"
+              label={toast.action.label}
+              onPress={runAction}
+              style={styles.action}
+            />
+          )}
+          <IconButton icon="close" label={t('common.dismiss')} onPress={() => hideMessage()} />
+        </View>
+      </ThemeContext>
+    </MaxFontScaleContext>
   );
 }
 
 /** Renders the messages of showToast. Toasts are dark in both themes. */
 export function ToastHost(): ReactNode {
-  const isMotionReduced = useReducedMotion();
-  return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={Toast} />;
+  // The library's exit animation also removes a toast that is shown while it runs.
+  return <FlashMessage position="top" animated={false} MessageComponent={Toast} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,8 +11,8 @@ import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 import { VERDICT_ICONS } from './VerdictChip';
 
-/** Starts a second sentence on its own line. */
-const SENTENCE_BREAK_PATTERN = /(\.(?= )|。) ?(?=.)/;
+/** Breaks after a sentence, or before a number in Japanese, which otherwise wraps mid-word. */
+const LINE_BREAK_PATTERN = /(\.(?= )|。|(?:に|より)(?= \d)) ?(?=.)/;
 const MAX_DETAIL_WIDTH = 216;
 
 interface VerdictBannerProps {
@@ -30,6 +30,7 @@ export function VerdictBanner({ verdict, detail }: VerdictBannerProps): ReactNod
       <Icon name={VERDICT_ICONS[verdict]} size="xlarge" color={panelColors.onVerdict} />
       <AppText
         variant="title"
+        style={styles.verdict}
         weight="semibold"
         color={panelColors.onVerdict}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
@@ -43,7 +44,7 @@ export function VerdictBanner({ verdict, detail }: VerdictBannerProps): ReactNod
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.detail}
       >
-        {joinLengthUnits(detail).replace(SENTENCE_BREAK_PATTERN, '$1\n')}
+        {joinLengthUnits(detail).replace(LINE_BREAK_PATTERN, '$1\n')}
       </AppText>
     </View>
   );
@@ -58,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  verdict: { flexShrink: 0 },
   detail: { flexShrink: 1, maxWidth: MAX_DETAIL_WIDTH, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { StackParams, TabParams } from '../lib/navigation/routeParams';
+import { dismissStaleToast } from '../lib/state/toast';
 import { useTheme } from '../lib/theme/theme';
 import { CheckerPage } from './checker/CheckerPage';
 import { ComparisonPage } from './comparison/ComparisonPage';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactNode {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <Stack.Navigator
+        screenListeners={{ blur: dismissStaleToast }}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import type { TabParams } from '../lib/navigation/routeParams';
+import { dismissStaleToast } from '../lib/state/toast';
 import { createThemedStyles, useTheme } from '../lib/theme/theme';
 import { BAR_MAX_FONT_SCALE, radii, spacing } from '../lib/theme/tokens';
 
@@ -22,6 +23,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colors } = useTheme();
   const styles = useStyles();
 
+  function openTab(name: keyof TabParams): void {
+    dismissStaleToast();
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {
@@ -33,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={t(`common.tab.${name}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={isSelected ? undefined : () => openTab(name)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

@@ -39,7 +39,7 @@ export function MountingFields({ isExpanded, onExpandedChange }: MountingFieldsP
     RAIL_KIT_FIELDS.some(({ name }) => name in errors),
   );
 
-  // A restored draft can hold an incomplete rail kit, which must not be hidden.
+  // A field that blocks the verdict must not be hidden.
   useEffect(() => {
     if (hasError) onExpandedChange(true);
   }, [hasError, onExpandedChange]);
@@ -54,7 +54,7 @@ export function MountingFields({ isExpanded, onExpandedChange }: MountingFieldsP
       <Touchable
         label={`${label}: ${summary}`}
         aria-expanded={isExpanded}
-        onPress={() => onExpandedChange(!isExpanded)}
+        onPress={() => onExpandedChange(!isExpanded || hasError)}
         style={styles.row}
       >
         <AppText>{label}</AppText>

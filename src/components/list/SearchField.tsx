@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';
-import { radii, spacing, typeScale } from '../../lib/theme/tokens';
+import { BAR_MAX_FONT_SCALE, radii, spacing, typeScale } from '../../lib/theme/tokens';
 import { AppTextInput } from '../AppTextInput';
 import { FieldBox } from '../Field';
 import { Icon } from '../Icon';
@@ -39,6 +39,7 @@ export function SearchField({ label, query, onQueryChange }: SearchFieldProps): 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         onChangeText={onQueryChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

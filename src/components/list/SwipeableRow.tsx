@@ -1,13 +1,14 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createThemedStyles, useTheme } from '../../lib/theme/theme';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../lib/theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { useSwipeState } from './useSwipeState';
 
 const DELETE_BUTTON_WIDTH = 88;
 const MIN_ROW_HEIGHT = 62;
@@ -41,17 +42,10 @@ export function SwipeableRow<T extends { id: string }>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedRecordId, setSwipedRecordId] = useState<string | null>(null);
-  const isSwiped = swipedRecordId !== null;
-
-  // FlashList recycles a row for another record together with its swiped state.
-  const isSwipeStale = isSwiped && (swipedRecordId !== record.id || onDelete === undefined);
-  useEffect(() => {
-    if (!isSwipeStale) return;
-    swipeableRef.current?.reset();
-    setSwipedRecordId(null);
-  }, [isSwipeStale]);
+  const { swipeableRef, isSwiped, startSwipe, endSwipe } = useSwipeState(
+    record.id,
+    onDelete !== undefined,
+  );
 
   function requestDeletion(): void {
     swipeableRef.current?.close();
@@ -82,8 +76,8 @@ export function SwipeableRow<T extends { id: string }>({
       enabled={onDelete !== undefined}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setSwipedRecordId(record.id)}
-      onSwipeableClose={() => setSwipedRecordId(null)}
+      onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableClose={endSwipe}
       childrenContainerStyle={styles.row}
     >
       <Touchable

@@ -32,16 +32,15 @@ function describeCommonRanges(
   return rails.flatMap(rail => {
     const range = getOkRailRange(inputs, rail);
     if (!range) return [];
-    const names = {
-      minName: getNameAtIndex(comparison, range.minIndex),
-      maxName: getNameAtIndex(comparison, range.maxIndex),
-    };
-    const key = range.minMm === range.maxMm ? 'commonPosition' : 'commonRange';
-    return t(`comparison.advice.${key}.${rail}`, {
-      ...names,
-      min: formatLength(range.minMm),
-      max: formatLength(range.maxMm),
-    });
+    const minName = getNameAtIndex(comparison, range.minIndex);
+    const maxName = getNameAtIndex(comparison, range.maxIndex);
+    const min = formatLength(range.minMm);
+    const max = formatLength(range.maxMm);
+    if (min !== max)
+      return t(`comparison.advice.commonRange.${rail}`, { min, minName, max, maxName });
+
+    const names = [...new Set([minName, maxName])].join(t('comparison.nameSeparator'));
+    return t(`comparison.advice.commonPosition.${rail}`, { position: min, names });
   });
 }
 

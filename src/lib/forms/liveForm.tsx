@@ -1,7 +1,8 @@
 import { createForm, type FormApi } from 'final-form';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Form } from 'react-final-form';
 
+import { dismissStaleToast } from '../state/toast';
 import type { FormErrors } from './createFieldReader';
 
 /** final-form requires a submit handler. These forms are parsed on every change instead. */
@@ -21,5 +22,6 @@ interface FormProviderProps<Values> {
 
 /** Makes `form` available to useForm, without rendering `children` when the form changes. */
 export function FormProvider<Values>({ form, children }: FormProviderProps<Values>): ReactNode {
+  useEffect(() => form.subscribe(dismissStaleToast, { values: true }), [form]);
   return <Form form={form} onSubmit={ignoreSubmit} subscription={{}} render={() => children} />;
 }

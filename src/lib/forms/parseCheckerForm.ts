@@ -1,4 +1,4 @@
-import { LENGTH_LIMITS, type CheckInput, type Rack } from '../fit/schemas';
+import { LENGTH_LIMITS, type CheckInput, type DeviceGeometry, type Rack } from '../fit/schemas';
 import {
   canCompleteLength,
   createFieldReader,
@@ -11,6 +11,8 @@ import { readGeometry } from './readGeometry';
 export interface ParsedCheckerForm {
   /** Set when D, F and R are valid, whatever the device fields hold. */
   rack: Rack | null;
+  /** Set when the device fields are valid, whatever the rack fields hold. */
+  geometry: DeviceGeometry | null;
   /** Set when `errors` is empty. */
   input: CheckInput | null;
   errors: FormErrors;
@@ -53,12 +55,14 @@ export function parseCheckerForm(values: CheckerFormValues): ParsedCheckerForm {
   const reader = createFieldReader();
   const rack = readRack(reader, values);
   const geometry = readGeometry(reader, values);
-  if (rack === null || geometry === null) return { rack, input: null, errors: reader.errors };
+  if (rack === null || geometry === null)
+    return { rack, geometry, input: null, errors: reader.errors };
 
   const { depthMm: deviceDepthMm, ...otherGeometry } = geometry;
   const { deviceId, deviceName } = values;
   return {
     rack,
+    geometry,
     input: { ...rack, ...otherGeometry, deviceDepthMm, deviceId, deviceName },
     errors: reader.errors,
   };

@@ -1,4 +1,4 @@
-import { toMillimeters } from './tenths';
+import { toMillimeters, toTenths } from './tenths';
 
 export type LengthError =
   | 'blank'
@@ -13,6 +13,9 @@ interface TruncatedLength {
   /** True when a nonzero digit follows the first decimal place. */
   hasRemainder: boolean;
 }
+
+/** What formatLength produces. */
+const CANONICAL_PATTERN = /^\d+(\.\d)?$/;
 
 /** Each pattern captures the integer part and the fraction. The first match applies. */
 const NUMBER_PATTERNS = [
@@ -32,6 +35,10 @@ const OTHER_UNIT_PATTERN = /^[\d., ]+(cm|m|in\.?|inch|inches|ft|u|センチ|イ�
 const NEGATIVE_PATTERN = /^[-−–—ー]\s*[\d.,]/;
 
 function parseTruncatedLength(text: string): TruncatedLength | { error: LengthError } {
+  // Every field is parsed on each slider step, and most need no normalization.
+  if (CANONICAL_PATTERN.test(text))
+    return { valueTenths: toTenths(Number(text)), hasRemainder: false };
+
   const normalizedText = text.normalize('NFKC').replaceAll('。', '.').replaceAll('、', ',').trim();
   if (normalizedText === '') return { error: 'blank' };
 

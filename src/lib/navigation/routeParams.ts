@@ -20,7 +20,7 @@ export interface DeviceEditorParams {
 
 export type TabParams = {
   Checker: undefined;
-  Library: { isPicker: boolean } | undefined;
+  Library: { isPicker?: boolean; lastSavedAt?: string } | undefined;
   Saved: { lastSavedAt: string } | undefined;
   Settings: undefined;
 };

@@ -1,18 +1,15 @@
 import { computeFit, type CheckResult } from '../fit/computeFit';
-import type { CheckInput, Rack } from '../fit/schemas';
-import type { FormErrors } from '../forms/createFieldReader';
+import type { CheckInput } from '../fit/schemas';
 import type { CheckerFormValues } from '../forms/formValues';
-import { parseCheckerForm } from '../forms/parseCheckerForm';
+import { parseCheckerForm, type ParsedCheckerForm } from '../forms/parseCheckerForm';
 
 export interface Check {
   input: CheckInput;
   result: CheckResult;
 }
 
-export interface CheckerState {
+export interface CheckerState extends Omit<ParsedCheckerForm, 'input'> {
   values: CheckerFormValues;
-  errors: FormErrors;
-  rack: Rack | null;
   /** Null while any field is blank or invalid. */
   check: Check | null;
 }
@@ -24,8 +21,8 @@ export function deriveCheckerState(values: CheckerFormValues): CheckerState {
   const cachedState = stateByValues.get(values);
   if (cachedState) return cachedState;
 
-  const { rack, input, errors } = parseCheckerForm(values);
-  const state = { values, errors, rack, check: input && { input, result: computeFit(input) } };
+  const { input, ...parsedForm } = parseCheckerForm(values);
+  const state = { ...parsedForm, values, check: input && { input, result: computeFit(input) } };
   stateByValues.set(values, state);
   return state;
 }

@@ -43,7 +43,7 @@ export function useCheckerActions(): CheckerActions {
 
     return {
       startNewCheck(mode) {
-        replaceWithUndo(t('checker.toast.newCheck'), current =>
+        replaceWithUndo(t('checker.toast.newCheck', { margin: defaultMarginMm }), current =>
           createNewCheckValues(current, mode, defaultMarginMm),
         );
       },

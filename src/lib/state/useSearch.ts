@@ -8,14 +8,29 @@ const FUZZY_DEBOUNCE_MS = 300;
 export interface Search<T> {
   query: string;
   setQuery(query: string): void;
+  /** The key of the uncontrolled SearchField, which is cleared by remounting. */
+  fieldKey: string | undefined;
   matches: T[];
   /** Fuzzy matches. Empty unless `matches` is empty. */
   similarRecords: T[];
 }
 
-/** `getSearchText` must keep its identity between renders. */
-export function useSearch<T>(records: T[], getSearchText: (record: T) => string): Search<T> {
+/**
+ * `getSearchText` must keep its identity between renders. A new `lastSavedAt` clears the query,
+ * which could otherwise hide the record that was just saved.
+ */
+export function useSearch<T>(
+  records: T[],
+  getSearchText: (record: T) => string,
+  lastSavedAt: string | undefined,
+): Search<T> {
   const [query, setQuery] = useState('');
+  const [fieldKey, setFieldKey] = useState(lastSavedAt);
+  if (lastSavedAt !== undefined && lastSavedAt !== fieldKey) {
+    setFieldKey(lastSavedAt);
+    setQuery('');
+  }
+
   const index = useMemo(() => createSearchIndex(records, getSearchText), [records, getSearchText]);
   const matches = useMemo(() => findSubstringMatches(index, query), [index, query]);
   const [fuzzyResult, setFuzzyResult] = useState<{ query: string; records: T[] }>();
@@ -33,6 +48,7 @@ export function useSearch<T>(records: T[], getSearchText: (record: T) => string)
   return {
     query,
     setQuery,
+    fieldKey,
     matches,
     similarRecords: isFuzzyResultCurrent ? fuzzyResult.records : [],
   };

@@ -32,7 +32,8 @@ export function CheckerFooter({ onNextRack }: { onNextRack(): void }): ReactNode
   }
 
   function finishSave(id: string): void {
-    form.change('savedCheckId', id);
+    // After Save as new, the form no longer stands for the check that it was loaded from.
+    if (id !== savedCheckId) form.change('savedCheckId', undefined);
     setCheckToSave(null);
     navigation.popTo('Tabs', { screen: 'Saved', params: { lastSavedAt: getCurrentTimestamp() } });
     showToast(t('checker.toast.saved'), { label: t('checker.nextRack'), onPress: onNextRack });

@@ -6,6 +6,7 @@ import { CableFields } from '../../components/geometry-fields/CableFields';
 import { PageScrollView } from '../../components/PageScrollView';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
+import { useScrollToEnd } from '../../components/useScrollToEnd';
 import { spacing } from '../../lib/theme/tokens';
 import { AddToLibraryButton } from './AddToLibraryButton';
 import { CheckerFooter } from './CheckerFooter';
@@ -29,6 +30,7 @@ export function CheckerPage(): ReactNode {
   const { t } = useTranslation();
   const hasShownVerdict = useHasShownVerdict();
   const { scrollViewRef, deviceCardRef, ...scroll } = useCheckerScroll(hasShownVerdict);
+  const scrollToEnd = useScrollToEnd(scrollViewRef);
   const { bannerHeight, measureBanner } = useBannerHeight();
   const { rackDepthRef, deviceDepthRef, beginNewCheck } = useNewCheck();
   const [isMountingExpanded, setIsMountingExpanded] = useState(false);
@@ -67,7 +69,7 @@ export function CheckerPage(): ReactNode {
             onMountingExpandedChange={setIsMountingExpanded}
           />
         </View>
-        <CableFields title={t('fields.label.cables')} />
+        <CableFields title={t('fields.label.cables')} onCableAdded={scrollToEnd} />
         <AddToLibraryButton />
       </PageScrollView>
 

@@ -12,7 +12,11 @@ import type { Verdict } from '../../lib/fit/verdict';
 import { formatClearance, joinLengthUnits } from '../../lib/length/formatLength';
 import { useCheckerSelector } from '../../lib/state/CheckerProvider';
 import { panelColors } from '../../lib/theme/colors';
-import { spacing } from '../../lib/theme/tokens';
+import { spacing, typeScale } from '../../lib/theme/tokens';
+import { useLayoutClass } from '../../lib/theme/useLayoutClass';
+
+/** The number of characters that fit a narrow screen at the full readout size. */
+const NARROW_VALUE_LENGTH = 5;
 
 function ReadoutTitle({ title, verdict }: { title: string; verdict?: Verdict }): ReactNode {
   return (
@@ -29,6 +33,7 @@ function ReadoutTitle({ title, verdict }: { title: string; verdict?: Verdict }):
 
 export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow, hasLargeText } = useLayoutClass();
   const check = useCheckerSelector(state => state.check);
   const sideResult = check && getSideResult(check.result, side);
 
@@ -46,7 +51,12 @@ export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
     : title;
 
   return (
-    <View accessible role="group" aria-label={label} style={styles.readout}>
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.readout, !hasLargeText && styles.halfReadout]}
+    >
       <ReadoutTitle title={title} verdict={sideResult?.state} />
       <View style={styles.valueRow}>
         <AppText
@@ -55,7 +65,7 @@ export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.value}
+          style={[styles.value, isNarrow && value.length > NARROW_VALUE_LENGTH && styles.longValue]}
         >
           {value}
         </AppText>
@@ -71,8 +81,8 @@ export function ClearanceReadout({ side }: { side: RackSide }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  halfReadout: { flex: 1 },
   readout: {
-    flex: 1,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
@@ -81,5 +91,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   value: { maxWidth: '100%' },
+  longValue: { fontSize: typeScale.title.fontSize },
   unit: { flexShrink: 1 },
 });

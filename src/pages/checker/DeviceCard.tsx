@@ -1,14 +1,14 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DimensionFields } from '../../components/geometry-fields/DimensionFields';
 import type { LengthFieldHandle } from '../../components/geometry-fields/LengthField';
 import { MountingFields } from '../../components/geometry-fields/MountingFields';
 import { useStackNavigation } from '../../lib/navigation/useStackNavigation';
-import { useChecker, useCheckerSelector } from '../../lib/state/CheckerProvider';
+import { useChecker } from '../../lib/state/CheckerProvider';
+import { LibrarySource } from './LibrarySource';
 
 interface DeviceCardProps {
   depthRef: Ref<LengthFieldHandle>;
@@ -24,7 +24,6 @@ export function DeviceCard({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { form } = useChecker();
-  const deviceName = useCheckerSelector(state => state.values.deviceName);
 
   // An exported image must not name a device whose dimensions it does not show.
   function unlinkLibraryDevice(): void {
@@ -49,11 +48,7 @@ export function DeviceCard({
       }
     >
       <DimensionFields depthRef={depthRef} onEdit={unlinkLibraryDevice} />
-      {deviceName !== undefined && (
-        <AppText variant="caption" isMuted>
-          {t('checker.fromLibrary', { name: deviceName })}
-        </AppText>
-      )}
+      <LibrarySource />
       <MountingFields isExpanded={isMountingExpanded} onExpandedChange={onMountingExpandedChange} />
     </Card>
   );

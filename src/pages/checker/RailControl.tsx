@@ -12,7 +12,7 @@ import { useLayoutClass } from '../../lib/theme/useLayoutClass';
 import { RailSlider } from './RailSlider';
 import { RailStepButton } from './RailStepButton';
 
-const CAPTION_WIDTH = 68;
+const CAPTION_WIDTH = 72;
 
 function RailPosition({ rail }: { rail: RackSide }): ReactNode {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { useCheckerSelector } from '../../lib/state/CheckerProvider';
 import { useTextRenderer } from '../../lib/state/TextRendererProvider';
 import { panelColors } from '../../lib/theme/colors';
 import { panelPalette } from '../../lib/theme/diagramPalettes';
+import { useLayoutClass } from '../../lib/theme/useLayoutClass';
 import { ClearanceReadout } from './ClearanceReadout';
 import { DiagramPlaceholder } from './DiagramPlaceholder';
 
@@ -31,6 +32,7 @@ function Diagram(): ReactNode {
 
 /** `bannerHeight` is left free at the top for the StickyBanner. */
 export function ResultPanel({ bannerHeight }: { bannerHeight: number }): ReactNode {
+  const { hasLargeText } = useLayoutClass();
   const hasVerdict = useCheckerSelector(state => state.check !== null);
   // Empty readouts keep the height that they had with their text.
   const [readoutsHeight, setReadoutsHeight] = useState(0);
@@ -40,7 +42,11 @@ export function ResultPanel({ bannerHeight }: { bannerHeight: number }): ReactNo
       <Diagram />
       <View
         onLayout={event => setReadoutsHeight(event.nativeEvent.layout.height)}
-        style={[styles.readouts, !hasVerdict && { minHeight: readoutsHeight }]}
+        style={[
+          styles.readouts,
+          !hasLargeText && styles.readoutRow,
+          !hasVerdict && { minHeight: readoutsHeight },
+        ]}
       >
         <ClearanceReadout side="front" />
         <View style={styles.divider} />
@@ -51,6 +57,7 @@ export function ResultPanel({ bannerHeight }: { bannerHeight: number }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  readouts: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: panelColors.border },
-  divider: { width: 1, backgroundColor: panelColors.border },
+  readoutRow: { flexDirection: 'row' },
+  readouts: { borderTopWidth: 1, borderTopColor: panelColors.border },
+  divider: { minWidth: 1, minHeight: 1, backgroundColor: panelColors.border },
 });

@@ -118,6 +118,24 @@ describe('cable rows', () => {
     expect(getField('Bend radius')).toHaveDisplayValue('77');
   });
 
+  test('lose only one row to a double tap', async () => {
+    await renderChecker({ cables: [buildCable(), buildCable({ id: 'cable-2' })] });
+
+    pressButton('Remove cable 1');
+    pressButton('Remove cable 1');
+
+    expect(screen.getAllByLabelText('Bend radius')).toHaveLength(1);
+  });
+
+  test('restore a removed row on Undo', async () => {
+    await renderChecker({ cables: [buildCable()] });
+    pressButton('Remove cable 1');
+
+    pressButton('Undo');
+
+    expect(getField('Bend radius')).toHaveDisplayValue('45');
+  });
+
   test('stop at 20', async () => {
     await renderChecker({
       cables: Array.from({ length: 19 }, (_, index) => buildCable({ id: `cable-${index}` })),
@@ -139,6 +157,16 @@ describe('mounting', () => {
     pressButton(/^Mounting:/);
 
     expect(getField('Max spacing')).toHaveDisplayValue('700');
+  });
+
+  test('cannot be collapsed over an error', async () => {
+    await renderChecker({ mounting: RAIL_KIT });
+    pressButton(/^Mounting:/);
+    fillFields({ 'Max spacing': '500' });
+
+    pressButton(/^Mounting:/);
+
+    expect(screen.getByText('Max spacing must be 600 mm or more (min spacing)')).toBeVisible();
   });
 
   test('puts the power cable at the front when the device is reversed', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCheckInput, buildDevice } from '../../../test/builders';
 import {
@@ -152,6 +152,16 @@ describe('rail suggestion', () => {
     pressButton('Undo');
 
     expect(getField('Front rail')).toHaveDisplayValue('5');
+  });
+
+  test('withdraws Undo after a later edit', async () => {
+    await renderChecker({ frontRailMm: 5 });
+    pressButton('Move rail');
+    await act(async () => jest.advanceTimersByTime(1000));
+
+    fillFields({ 'Device depth': '990' });
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('opens Mounting for a device that is only too short', async () => {

@@ -56,6 +56,17 @@ describe('a new check', () => {
     expect(await screen.findByRole('button', { name: /^Row B U12, OK/ })).toBeVisible();
   });
 
+  test('is not overwritten by the next save', async () => {
+    pressButton('Save');
+    await waitForSavedTab();
+    openTab('Checker');
+
+    pressButton('Save');
+
+    expect(getField('Name')).toHaveDisplayValue('');
+    expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+  });
+
   test('leads to the next rack with the same device', async () => {
     pressButton('Save');
     await waitForSavedTab();

@@ -19,11 +19,16 @@ import { ComparisonAdvice } from './ComparisonAdvice';
 import { ComparisonList } from './ComparisonList';
 import { RangeChartView } from './RangeChartView';
 
+/** A taller chart would push the advice off a small screen. */
+const SHORT_CHART_ROW_COUNT = 6;
+
 export function ComparisonResult({ comparison }: { comparison: Comparison }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [chartRail, setChartRail] = useState(() => getDefaultChartRail(comparison));
   const { rack, entries, overall } = comparison;
+  const isChartTall = entries.length > SHORT_CHART_ROW_COUNT;
+  const advice = <ComparisonAdvice comparison={comparison} chartRail={chartRail} />;
 
   function openExport(): void {
     const devices = entries.map(entry => entry.device);
@@ -39,6 +44,7 @@ export function ComparisonResult({ comparison }: { comparison: Comparison }): Re
       footer={<Button icon="export-variant" label={t('exportImage.title')} onPress={openExport} />}
     >
       <PageScrollView>
+        {isChartTall && advice}
         <Panel>
           <VerdictBanner
             verdict={overall}
@@ -54,7 +60,7 @@ export function ComparisonResult({ comparison }: { comparison: Comparison }): Re
             />
           </RangeChartView>
         </Panel>
-        <ComparisonAdvice comparison={comparison} chartRail={chartRail} />
+        {!isChartTall && advice}
         <ComparisonList entries={entries} />
       </PageScrollView>
     </Screen>

@@ -36,7 +36,7 @@ export function RangeChartRow({ chart, name, range, verdict }: RangeChartRowProp
       <AppText
         variant="caption"
         color={panelColors.text}
-        numberOfLines={2}
+
         style={chartStyles.nameColumn}
       >
         {name}
@@ -72,7 +72,7 @@ export function RangeChartRow({ chart, name, range, verdict }: RangeChartRowProp
 /** Shared with the axis and the legend. */
 export const chartStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 28 },
-  nameColumn: { width: '31%' },
+  nameColumn: { width: '31%', paddingVertical: spacing.xs },
   verdictColumn: { width: spacing.lg },
   commonRange: { backgroundColor: panelColors.verdict.OK, opacity: 0.28 },
   position: { marginHorizontal: -1, backgroundColor: panelColors.text },

@@ -162,3 +162,14 @@ test('"Add to library" saves the device typed in the Checker', async () => {
     cables: [buildCable()],
   });
 });
+
+test('an added device is not hidden by an earlier search', async () => {
+  openTab('Library');
+  fillFields({ 'Search vendor or model': 'zzzz' });
+  pressButton('Add device');
+  fillFields(NEW_DEVICE_TEXT);
+
+  pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Kestrel Leaf/ })).toBeVisible();
+});

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/Field';
@@ -8,6 +9,7 @@ import { DimensionFields } from '../../components/geometry-fields/DimensionField
 import { GuideButton } from '../../components/geometry-fields/GuideButton';
 import { MountingFields } from '../../components/geometry-fields/MountingFields';
 import { PageScrollView } from '../../components/PageScrollView';
+import { useScrollToEnd } from '../../components/useScrollToEnd';
 import { DeviceTextError, DeviceTextField } from './DeviceTextField';
 import { DuplicateNameCallout } from './DuplicateNameCallout';
 
@@ -21,10 +23,12 @@ export function DeviceFormFields({
   isMountingInitiallyExpanded = false,
 }: DeviceFormFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToEnd = useScrollToEnd(scrollViewRef);
   const [isMountingExpanded, setIsMountingExpanded] = useState(isMountingInitiallyExpanded);
 
   return (
-    <PageScrollView>
+    <PageScrollView ref={scrollViewRef}>
       <Card>
         <FieldRow>
           <DeviceTextField name="vendor" />
@@ -38,7 +42,7 @@ export function DeviceFormFields({
         <DimensionFields />
         <MountingFields isExpanded={isMountingExpanded} onExpandedChange={setIsMountingExpanded} />
       </Card>
-      <CableFields title={t('editor.defaultCables')} />
+      <CableFields title={t('editor.defaultCables')} onCableAdded={scrollToEnd} />
       <Card>
         <FieldRow>
           <DeviceTextField name="notes" />

@@ -82,8 +82,9 @@ export function useDeviceEditor(params: DeviceEditorParams): DeviceEditor {
     discardGuard,
     saveAndClose: () =>
       saveAndNavigate(savedDevice => {
-        if (params.checkerGeometry) navigation.popTo('Tabs', { screen: 'Library' });
-        else navigation.goBack();
+        const libraryParams = { lastSavedAt: savedDevice.updatedAt };
+        if (params.device) navigation.goBack();
+        else navigation.popTo('Tabs', { screen: 'Library', params: libraryParams, merge: true });
         showToast(t('editor.savedToast', { name: getDeviceName(savedDevice) }));
       }),
     saveAndCheck: () =>

@@ -12,6 +12,7 @@ import type { Device } from '../../lib/records/device';
 import { useDevices } from '../../lib/state/RecordsProvider';
 import { useFileTask } from '../../lib/state/useFileTask';
 import { spacing } from '../../lib/theme/tokens';
+import { useLayoutClass } from '../../lib/theme/useLayoutClass';
 import type { DeviceSelection } from './useDeviceSelection';
 
 interface LibraryHeaderProps {
@@ -29,6 +30,7 @@ export function LibraryHeader({
   const navigation = useStackNavigation();
   const devices = useDevices();
   const csvTask = useFileTask('csv', t('common.shareFailed'));
+  const { hasLargeText } = useLayoutClass();
   const isEmpty = devices.records.length === 0;
 
   if (isPicker) {
@@ -66,6 +68,17 @@ export function LibraryHeader({
     );
   }
 
+  const compareProps = {
+    icon: 'chart-gantt',
+    label: t('comparison.title'),
+    onPress: () => selection.selectDevices([]),
+  } as const;
+  const compareButton = hasLargeText ? (
+    <IconButton {...compareProps} />
+  ) : (
+    <Button isCompact variant="link" {...compareProps} />
+  );
+
   return (
     <MenuHeader
       title={t('common.tab.Library')}
@@ -89,15 +102,7 @@ export function LibraryHeader({
         },
       ]}
     >
-      {!isEmpty && (
-        <Button
-          isCompact
-          variant="link"
-          icon="chart-gantt"
-          label={t('comparison.title')}
-          onPress={() => selection.selectDevices([])}
-        />
-      )}
+      {!isEmpty && compareButton}
     </MenuHeader>
   );
 }

@@ -171,11 +171,38 @@ describe('picker mode', () => {
     expect(screen.queryByText('Pick a device')).toBeNull();
   });
 
-  test('continues after the editor closes', () => {
-    pressButton('Add device');
-
-    pressButton('Back');
+  test('continues when the Library tab is tapped again', () => {
+    openTab('Library');
 
     expect(screen.getByText('Pick a device')).toBeVisible();
+  });
+
+  test('continues after a device is added', async () => {
+    pressButton('Add device');
+    fillFields({
+      Vendor: 'Kestrel',
+      Model: 'Leaf',
+      'Device depth': '460',
+      'Front protrusion': '0',
+      'Rear protrusion': '25',
+    });
+
+    pressButton('Save');
+
+    expect(await screen.findByText('Pick a device')).toBeVisible();
+  });
+
+  test('offers to reload a picked device that was edited afterwards', async () => {
+    pressButton(/SX-2200/);
+    openTab('Library');
+    pressButton(/SX-2200/);
+    fillFields({ 'Device depth': '960' });
+    pressButton('Save');
+    await screen.findByRole('button', { name: /960 mm/ });
+    openTab('Checker');
+
+    pressButton('Reload');
+
+    expect(getField('Device depth')).toHaveDisplayValue('960');
   });
 });

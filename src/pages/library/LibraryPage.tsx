@@ -25,7 +25,7 @@ export function LibraryPage({ navigation, route }: TabPageProps<'Library'>): Rea
   const devices = useDevices();
   const rack = useCheckerRack();
   const { applyDevice } = useCheckerActions();
-  const filter = useDeviceFilter(devices.records, rack);
+  const filter = useDeviceFilter(devices.records, rack, route.params?.lastSavedAt);
   const isPicker = usePickerMode({ navigation, route });
   const selection = useDeviceSelection(!isPicker);
   const [deviceToDelete, setDeviceToDelete] = useState<Device | null>(null);
@@ -60,6 +60,7 @@ export function LibraryPage({ navigation, route }: TabPageProps<'Library'>): Rea
       footer={compareButton}
     >
       <SearchField
+        key={filter.fieldKey}
         label={t('library.search')}
         query={filter.query}
         onQueryChange={filter.setQuery}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MaxFontScaleContext } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { formatRack } from '../../lib/fit/describeFit';
 import type { Rack } from '../../lib/fit/schemas';
-import { spacing } from '../../lib/theme/tokens';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../lib/theme/tokens';
 
 interface RackFilterBarProps {
   rack: Rack | null;
@@ -18,26 +18,28 @@ interface RackFilterBarProps {
 export function RackFilterBar({ rack, isOkOnly, onOkOnlyChange }: RackFilterBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.bar}>
-      {rack && (
-        <>
-          <View accessible style={styles.rack}>
-            <AppText variant="label" isMuted>
-              {t('library.currentRack', { margin: rack.marginMm })}
-            </AppText>
-            <AppText variant="caption" weight="semibold" isMuted>
-              {formatRack(rack)}
-            </AppText>
-          </View>
-          <Chip
-            icon="filter-variant"
-            label={t('library.okOnly')}
-            isSelected={isOkOnly}
-            onPress={() => onOkOnlyChange(!isOkOnly)}
-          />
-        </>
-      )}
-    </View>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View style={styles.bar}>
+        {rack && (
+          <>
+            <View accessible style={styles.rack}>
+              <AppText variant="label" isMuted>
+                {t('library.currentRack', { margin: rack.marginMm })}
+              </AppText>
+              <AppText variant="caption" weight="semibold" isMuted>
+                {formatRack(rack)}
+              </AppText>
+            </View>
+            <Chip
+              icon="filter-variant"
+              label={t('library.okOnly')}
+              isSelected={isOkOnly}
+              onPress={() => onOkOnlyChange(!isOkOnly)}
+            />
+          </>
+        )}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

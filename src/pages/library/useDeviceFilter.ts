@@ -11,8 +11,12 @@ interface DeviceFilter extends Search<Device> {
   setIsOkOnly(isOkOnly: boolean): void;
 }
 
-export function useDeviceFilter(devices: Device[], rack: Rack | null): DeviceFilter {
-  const search = useSearch(devices, getDeviceName);
+export function useDeviceFilter(
+  devices: Device[],
+  rack: Rack | null,
+  lastSavedAt: string | undefined,
+): DeviceFilter {
+  const search = useSearch(devices, getDeviceName, lastSavedAt);
   const [isOkOnlySelected, setIsOkOnly] = useState(false);
 
   const okDevices = useMemo(() => {

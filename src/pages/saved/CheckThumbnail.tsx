@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     height: 56,
     paddingHorizontal: 6,
     paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: panelColors.border,
     borderRadius: radii.field,
     backgroundColor: panelColors.background,
   },

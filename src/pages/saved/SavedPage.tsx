@@ -27,17 +27,13 @@ export function SavedPage({ navigation, route }: TabPageProps<'Saved'>): ReactNo
   const { t } = useTranslation();
   const checks = useSavedChecks();
   const { loadSavedCheck } = useCheckerActions();
-  const { query, setQuery, matches, similarRecords } = useSearch(checks.records, getSearchText);
+  const { query, setQuery, fieldKey, matches, similarRecords } = useSearch(
+    checks.records,
+    getSearchText,
+    route.params?.lastSavedAt,
+  );
   const csvTask = useFileTask('csv', t('common.shareFailed'));
   const [modal, setModal] = useState<CheckModalState | null>(null);
-
-  // An earlier query would hide the check that was just saved.
-  const lastSavedAt = route.params?.lastSavedAt;
-  const [searchKey, setSearchKey] = useState(lastSavedAt);
-  if (lastSavedAt !== undefined && lastSavedAt !== searchKey) {
-    setSearchKey(lastSavedAt);
-    setQuery('');
-  }
 
   const openMenu = (check: SavedCheck): void => setModal({ type: 'menu', check });
   const requestDeletion = (check: SavedCheck): void => setModal({ type: 'delete', check });
@@ -79,7 +75,7 @@ export function SavedPage({ navigation, route }: TabPageProps<'Saved'>): ReactNo
     <Screen header={header}>
       <View style={styles.search}>
         <SearchField
-          key={searchKey}
+          key={fieldKey}
           label={t('saved.search')}
           query={query}
           onQueryChange={setQuery}

@@ -28,6 +28,8 @@ export const checker = {
   moveRails: 'Move rails',
   pickFromLibrary: 'Pick from library',
   fromLibrary: 'From the library: {{name}}',
+  differsFromLibrary: 'Differs from {{name}} in the library',
+  reloadDevice: 'Reload',
   addToLibrary: 'Add to library',
   newCheck: {
     title: 'New check',
@@ -44,7 +46,7 @@ export const checker = {
   nextRack: 'Next rack',
   draftFailed: 'Could not keep these figures for the next launch',
   toast: {
-    newCheck: 'New check started',
+    newCheck: 'New check, {{margin}} mm margin',
     loaded: 'Loaded {{name}}',
     railsMoved: 'Rails set to F {{front}}, R {{rear}}',
     saved: 'Check saved',

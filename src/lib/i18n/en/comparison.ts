@@ -18,9 +18,8 @@ export const comparison = {
       rear: 'All fit with the rear rail from {{min}} mm ({{minName}}) to {{max}} mm ({{maxName}}).',
     },
     commonPosition: {
-      front:
-        'All fit with the front rail at {{min}} mm: no less ({{minName}}) and no more ({{maxName}}).',
-      rear: 'All fit with the rear rail at {{min}} mm: no less ({{minName}}) and no more ({{maxName}}).',
+      front: 'All fit with the front rail at exactly {{position}} mm ({{names}}).',
+      rear: 'All fit with the rear rail at exactly {{position}} mm ({{names}}).',
     },
     moveBothRails:
       'Move the front rail to {{front}} mm and the rear rail to {{rear}} mm. From there, one rail at a time:',

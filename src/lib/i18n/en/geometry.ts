@@ -11,6 +11,7 @@ export const geometry = {
   cable: 'Cable {{number}}',
   cableKind: 'Cable type',
   removeCable: 'Remove cable {{number}}',
+  cableRemoved: 'Cable removed',
   rackSide: 'Rack side',
   swapSide: 'Moves the cable to the other side',
   presetHint: 'Typical – check the datasheet',

@@ -30,6 +30,8 @@ export const checker: Translations['checker'] = {
   moveRails: '移動する',
   pickFromLibrary: 'ライブラリから選択',
   fromLibrary: 'ライブラリ：{{name}}',
+  differsFromLibrary: 'ライブラリの {{name}} と異なります',
+  reloadDevice: '再読込',
   addToLibrary: 'ライブラリに追加',
   newCheck: {
     title: '新しいチェック',
@@ -46,7 +48,7 @@ export const checker: Translations['checker'] = {
   nextRack: '次のラックへ',
   draftFailed: '入力中の値を自動保存できませんでした',
   toast: {
-    newCheck: '新しいチェックを開始しました',
+    newCheck: 'マージン {{margin}} mm で開始しました',
     loaded: '{{name}} を読み込みました',
     railsMoved: 'F {{front}}、R {{rear}} に移動しました',
     saved: '保存しました',

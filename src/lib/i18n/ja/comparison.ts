@@ -20,9 +20,8 @@ export const comparison: Translations['comparison'] = {
       rear: '後アングルが {{min}} mm（{{minName}}）〜 {{max}} mm（{{maxName}}）なら全機器 OK です。',
     },
     commonPosition: {
-      front:
-        '前アングルが {{min}} mm ちょうどなら全機器 OK です（下限 {{minName}}、上限 {{maxName}}）。',
-      rear: '後アングルが {{min}} mm ちょうどなら全機器 OK です（下限 {{minName}}、上限 {{maxName}}）。',
+      front: '前アングルが {{position}} mm ちょうど（{{names}} による制約）なら全機器 OK です。',
+      rear: '後アングルが {{position}} mm ちょうど（{{names}} による制約）なら全機器 OK です。',
     },
     moveBothRails:
       '前アングルを {{front}} mm、後アングルを {{rear}} mm に移動してください。移動後に片側だけ動かす場合：',

@@ -9,7 +9,7 @@ export const exportImage: Translations['exportImage'] = {
   share: '共有',
   saveToPhotos: '写真に保存',
   savedToPhotos: '写真に保存しました',
-  photoAccessDenied: '写真へのアクセスが許可されていません。「共有」をお使いください',
+  photoAccessDenied: '写真へのアクセスが許可されていません。代わりに「共有」をお使いください',
   failed: '画像を出力できませんでした。もう一度お試しください',
   fontsFailed: '画像用のフォントを読み込めませんでした',
 };

@@ -41,8 +41,8 @@ export const fit: Translations['fit'] = {
       front: '前面がマージンに {{length}} mm 足りません',
       rear: '背面がマージンに {{length}} mm 足りません',
     },
-    belowKitRange: 'アングル間隔がキットの下限より {{length}} mm 狭いです',
-    aboveKitRange: 'アングル間隔がキットの上限より {{length}} mm 広いです',
+    belowKitRange: 'アングル間隔がキット下限より {{length}} mm 狭いです',
+    aboveKitRange: 'アングル間隔がキット上限より {{length}} mm 広いです',
   },
   note: {
     deviceTooShort: {

@@ -13,6 +13,7 @@ export const geometry: Translations['geometry'] = {
   cable: 'ケーブル {{number}}',
   cableKind: 'ケーブルの種類',
   removeCable: 'ケーブル {{number}} を削除',
+  cableRemoved: 'ケーブルを削除しました',
   rackSide: '引き出す側',
   swapSide: 'ケーブルを反対側に切り替えます',
   presetHint: '目安です。データシートで確認してください',
