@@ -14,6 +14,9 @@ async function expectNoViolations(page) {
   expect.soft(descriptions).toEqual([]);
 }
 
+// axe ignores text that a scroll view clips, so the viewport is tall enough for every page.
+test.use({ viewport: { width: 390, height: 1800 } });
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(`axe finds no serious violation in the ${colorScheme} theme`, () => {
     test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
