@@ -37,9 +37,9 @@ export const fields: Translations['fields'] = {
     invalidFormat: '{{label}}は 75 や 75.5 のような数値で入力してください',
     belowMinimum: '{{label}}は {{limit}} mm 以上にしてください',
     aboveMaximum: '{{label}}は {{limit}} mm 以下にしてください',
-    notBehindFrontRail: '{{label}}は前アングル（{{limit}} mm）より大きくしてください',
-    beyondRackDepth: '{{label}}は有効奥行（{{limit}} mm）以下にしてください',
-    belowMinSpacing: '{{label}}は最小間隔（{{limit}} mm）以上にしてください',
+    notBehindFrontRail: '{{label}}は前アングル {{limit}} mm より大きくしてください',
+    beyondRackDepth: '{{label}}は有効奥行 {{limit}} mm 以下にしてください',
+    belowMinSpacing: '{{label}}は最小間隔 {{limit}} mm 以上にしてください',
     tooLong: '{{label}}は {{limit}} 文字以内にしてください',
   },
 };
