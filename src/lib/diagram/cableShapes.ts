@@ -1,4 +1,5 @@
 import { getCableRackSide } from '../fit/cableSides';
+import { getCableLengthMm } from '../fit/computeFit';
 import type { CableSpec, CheckInput, RackSide } from '../fit/schemas';
 import type { DiagramPalette } from '../theme/diagramPalettes';
 import { getEdgeX, OUTWARD_DIRECTIONS, type DiagramLayout } from './diagramLayout';
@@ -11,10 +12,6 @@ const CABLE_PITCH = 3;
 /** Separates a cable from a device or a protrusion of a similar color behind it. */
 const OUTLINE_WIDTH = 0.6;
 const CONNECTOR = { minLength: 3, maxPitch: 8, gap: 1.5, radius: 1.5, bottomInset: 5 };
-
-function getCableLengthMm(cable: CableSpec): number {
-  return cable.connectorLengthMm + cable.bendRadiusMm;
-}
 
 /** Returns the largest cable of each kind on `side`, largest first. */
 function selectDrawnCables({ cables, isReversed }: CheckInput, side: RackSide): CableSpec[] {

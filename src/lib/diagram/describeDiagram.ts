@@ -2,15 +2,9 @@ import type { TFunction } from 'i18next';
 
 import { getRackSide } from '../fit/cableSides';
 import { getSideResult, type CheckResult } from '../fit/computeFit';
-import { describeSpacingViolation, describeUncheckedItems } from '../fit/describeFit';
+import { listResultNotes } from '../fit/describeFit';
 import { RACK_SIDES, type CheckInput } from '../fit/schemas';
 import { formatClearance, formatLength } from '../length/formatLength';
-
-/** Returns the spacing violation and the unchecked items, each only if it applies. */
-export function listDiagramNotes(input: CheckInput, result: CheckResult, t: TFunction): string[] {
-  const notes = [describeSpacingViolation(input, result, t), describeUncheckedItems(result, t)];
-  return notes.filter(note => note !== null);
-}
 
 /** States what the diagram shows in one sentence, for a screen reader. */
 export function describeDiagram(input: CheckInput, result: CheckResult, t: TFunction): string {
@@ -22,7 +16,7 @@ export function describeDiagram(input: CheckInput, result: CheckResult, t: TFunc
       verdict: t(`fit.verdict.${state}`),
     });
   });
-  const details = [...clearances, ...listDiagramNotes(input, result, t)];
+  const details = [...clearances, ...listResultNotes(input, result, t)];
 
   return t('diagram.description.summary', {
     rackDepth: formatLength(input.rackDepthMm),

@@ -1,4 +1,4 @@
-import type { CheckResult } from '../fit/computeFit';
+import { getSpacingVerdict, type CheckResult } from '../fit/computeFit';
 import { describeSpacingViolation, describeUncheckedItems } from '../fit/describeFit';
 import type { CheckInput } from '../fit/schemas';
 import { createLabel } from './createLabel';
@@ -23,7 +23,7 @@ function measureNotes(input: CheckInput, result: CheckResult, options: SceneOpti
 
   const notes: Note[] = [];
   if (violationText) {
-    const verdict = input.mounting.type === 'railKit' ? 'NG' : 'Caution';
+    const verdict = getSpacingVerdict(result.spacingViolation);
     notes.push({
       label: createLabel(options, violationText, 'strong', palette.onZone[verdict]),
       colors: { fill: palette.zone[verdict] },

@@ -1,10 +1,9 @@
 import { buildDiagramScene } from '../diagram/buildDiagramScene';
-import { listDiagramNotes } from '../diagram/describeDiagram';
 import { LABEL_INSET } from '../diagram/labelPositions';
 import type { Scene } from '../diagram/scene';
 import { createGroup } from '../diagram/shapes';
 import { computeFit, getSideResult, type CheckResult } from '../fit/computeFit';
-import { describeLimit, describeVerdictReason } from '../fit/describeFit';
+import { describeLimit, describeVerdictReason, listResultNotes } from '../fit/describeFit';
 import { RACK_SIDES, type CheckInput, type RackSide } from '../fit/schemas';
 import { formatClearance } from '../length/formatLength';
 import { reportPalette } from '../theme/diagramPalettes';
@@ -78,7 +77,7 @@ function buildClearanceCard(
 }
 
 function buildNotes(input: CheckInput, result: CheckResult, context: ReportContext): Block[] {
-  const notes = listDiagramNotes(input, result, context.t);
+  const notes = listResultNotes(input, result, context.t);
   if (notes.length === 0) return [];
   const text = createListBlock(context, notes, textStyles.muted);
   return [createRow([createHeading(context, context.t('report.notes')), text], CARD_PADDING.x)];

@@ -1,9 +1,8 @@
 import type { Comparison, ComparisonEntry } from '../comparison/compareDevices';
 import { describeComparisonAdvice, describeOkCount } from '../comparison/describeComparison';
-import { listDiagramNotes } from '../diagram/describeDiagram';
 import type { Scene } from '../diagram/scene';
 import { getSideResult } from '../fit/computeFit';
-import { describeVerdictReason } from '../fit/describeFit';
+import { describeVerdictReason, listResultNotes } from '../fit/describeFit';
 import { RACK_SIDES, type Rack, type RackSide } from '../fit/schemas';
 import { formatClearance } from '../length/formatLength';
 import { getDeviceName } from '../records/device';
@@ -65,7 +64,7 @@ function buildDeviceRow(entry: ComparisonEntry, index: number, context: ReportCo
     const text = createTextBlock(context, `${formatClearance(clearanceMm)} mm`, style);
     return alignRight(text, CLEARANCE_WIDTH);
   });
-  const remarks = [describeVerdictReason(input, result, t), ...listDiagramNotes(input, result, t)];
+  const remarks = [describeVerdictReason(input, result, t), ...listResultNotes(input, result, t)];
   const details = createColumn([
     createRow([alignLeft(name, NAME_WIDTH), ...clearances], 0, 'top'),
     createListBlock(context, remarks, textStyles.caption, DETAILS_WIDTH),

@@ -9,14 +9,12 @@ import {
   createStroke,
 } from '../diagram/shapes';
 import type { Verdict } from '../fit/verdict';
-import { darkColors } from '../theme/colors';
+import { APP_ICON_SHAPES, APP_ICON_VIEW_BOX_SIZE } from '../theme/appIcon';
 import type { Block } from './blocks';
 import { reportColors } from './reportStyles';
 
 // The font has no glyphs for these icons. Coordinates are in each icon's square view box.
 const VERDICT_VIEW_BOX_SIZE = 20;
-const APP_VIEW_BOX_SIZE = 48;
-const APP_ICON_BACKGROUND = '#16233B';
 
 function toPoints(...pairs: [number, number][]): Point[] {
   return pairs.map(([x, y]) => ({ x, y }));
@@ -59,17 +57,9 @@ export function buildVerdictIcon(verdict: Verdict, size: number): Block {
   return scaleIcon(buildVerdictShapes(verdict), VERDICT_VIEW_BOX_SIZE, size);
 }
 
-/** Reproduces assets/app-icon.svg. */
 export function buildAppIcon(size: number): Block {
-  const doors = [10, 38].map(x => createSegment(x, 11, x, 37));
-  const shapes = [
-    createRect(createBounds(0, 48, 0, 48), APP_ICON_BACKGROUND, 11),
-    createStroke(doors, { color: darkColors.accent, width: 3, hasRoundCaps: true }),
-    ...[15, 25].flatMap(top => [
-      createRect(createBounds(14, 29, top, top + 8), darkColors.text, 1.8),
-      createCircle(17.5, top + 4, 1.2, APP_ICON_BACKGROUND),
-    ]),
-    createRect(createBounds(31, 34.6, 15, 33), darkColors.verdict.OK, 1.4),
-  ];
-  return scaleIcon(shapes, APP_VIEW_BOX_SIZE, size);
+  const shapes = APP_ICON_SHAPES.map(({ x, y, width, height, radius, color }) =>
+    createRect(createBounds(x, x + width, y, y + height), color, radius),
+  );
+  return scaleIcon(shapes, APP_ICON_VIEW_BOX_SIZE, size);
 }

@@ -1,6 +1,6 @@
 import { toMillimeters, toTenths } from '../length/tenths';
 import { getCableDeviceEnd, type DeviceEnd } from './cableSides';
-import type { CableKind, CheckInput, RackSide } from './schemas';
+import type { CableKind, CableSpec, CheckInput, RackSide } from './schemas';
 import { getWorseVerdict, type Verdict } from './verdict';
 
 /** The part that extends furthest toward one side of the rack. */
@@ -36,6 +36,10 @@ interface Extent {
   limit: ClearanceLimit;
 }
 
+export function getCableLengthMm(cable: CableSpec): number {
+  return toMillimeters(toTenths(cable.connectorLengthMm) + toTenths(cable.bendRadiusMm));
+}
+
 function getEndLimit(input: CheckInput, deviceEnd: DeviceEnd): ClearanceLimit {
   let limit: ClearanceLimit =
     deviceEnd === 'face'
@@ -44,9 +48,7 @@ function getEndLimit(input: CheckInput, deviceEnd: DeviceEnd): ClearanceLimit {
 
   for (const cable of input.cables) {
     if (getCableDeviceEnd(cable) !== deviceEnd) continue;
-    const lengthMm = toMillimeters(
-      toTenths(cable.connectorLengthMm) + toTenths(cable.bendRadiusMm),
-    );
+    const lengthMm = getCableLengthMm(cable);
     if (lengthMm > limit.lengthMm) limit = { source: cable.kind, lengthMm };
   }
   return limit;
@@ -88,7 +90,7 @@ function findSpacingViolation(input: CheckInput): SpacingViolation | null {
   return null;
 }
 
-function getSpacingVerdict(violation: SpacingViolation | null): Verdict {
+export function getSpacingVerdict(violation: SpacingViolation | null): Verdict {
   if (violation === null) return 'OK';
   return violation.type === 'deviceTooShort' ? 'Caution' : 'NG';
 }

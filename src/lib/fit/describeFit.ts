@@ -71,6 +71,12 @@ export function describeUncheckedItems(
   return isPowerUnchecked ? t('fit.unchecked.powerCable') : null;
 }
 
+/** Returns the spacing violation and the unchecked items, each only if it applies. */
+export function listResultNotes(input: CheckInput, result: CheckResult, t: TFunction): string[] {
+  const notes = [describeSpacingViolation(input, result, t), describeUncheckedItems(result, t)];
+  return notes.filter(note => note !== null);
+}
+
 export function describeClearances(result: CheckResult, t: TFunction): string {
   return t('fit.clearanceSummary', {
     front: formatClearance(result.frontClearanceMm),

@@ -8,23 +8,13 @@ import { SummaryRow } from '../../components/list/SummaryRow';
 import { Touchable } from '../../components/Touchable';
 import { VerdictChip } from '../../components/VerdictChip';
 import type { ComparisonEntry } from '../../lib/comparison/compareDevices';
-import {
-  describeClearances,
-  describeSpacingViolation,
-  describeUncheckedItems,
-} from '../../lib/fit/describeFit';
+import { describeClearances, listResultNotes } from '../../lib/fit/describeFit';
 import { useStackNavigation } from '../../lib/navigation/useStackNavigation';
 import { getDeviceName, type Device } from '../../lib/records/device';
 import { useCheckerActions } from '../../lib/state/useCheckerActions';
 
 function describeEntry({ input, result }: ComparisonEntry, t: TFunction): string {
-  return [
-    describeClearances(result, t),
-    describeSpacingViolation(input, result, t),
-    describeUncheckedItems(result, t),
-  ]
-    .filter(line => line !== null)
-    .join('\n');
+  return [describeClearances(result, t), ...listResultNotes(input, result, t)].join('\n');
 }
 
 export function ComparisonList({ entries }: { entries: ComparisonEntry[] }): ReactNode {
